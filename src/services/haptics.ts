@@ -1,0 +1,6 @@
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  /** Never throws: a device without a vibration motor plays nothing. */
+  playFeedback(feedback: HapticFeedback): void;
+}

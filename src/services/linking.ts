@@ -1,0 +1,5 @@
+export interface Linking {
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}

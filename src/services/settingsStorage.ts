@@ -1,0 +1,6 @@
+/** Persistent key-value storage for settings that are not secret. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

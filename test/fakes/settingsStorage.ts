@@ -1,0 +1,16 @@
+import type { SettingsStorage } from '../../src/services/settingsStorage';
+
+export function createFakeSettingsStorage(
+  initialItems: Record<string, string> = {},
+): SettingsStorage {
+  const items = new Map(Object.entries(initialItems));
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
