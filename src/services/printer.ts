@@ -1,0 +1,13 @@
+export interface PrintDocument {
+  /** Self-contained HTML: iOS loads no local resources. */
+  html: string;
+  /** In whole points, because Android takes integers. */
+  pageSize: { width: number; height: number };
+}
+
+export interface Printer {
+  /** Renders the document and returns the URI of a temporary PDF file. */
+  createPdf(printDocument: PrintDocument): Promise<string>;
+  /** Opens the system print dialog. Resolves on cancellation too, which Android does not report. */
+  openPrintDialog(printDocument: PrintDocument): Promise<void>;
+}
