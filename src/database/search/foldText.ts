@@ -1,0 +1,49 @@
+const ASCII_TEXT = /^[\t\n\r -~]*$/;
+
+// Optional accents and vowel points of Latin, Greek, Cyrillic, Hebrew and Arabic, the soft hyphen
+// and variation selectors. Other marks, such as Devanagari vowels, are part of the spelling.
+const IGNORED_CHARACTERS =
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf\u05c1\u05c2]|[\u064b-\u065f]|\u0670|\u0640|\u00ad|[\ufe00-\ufe0f]/g;
+
+/** Characters that Unicode decomposition does not reduce to what users type for them. */
+const REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
+  '⁄': '/',
+};
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+export function isAsciiText(text: string): boolean {
+  return ASCII_TEXT.test(text);
+}
+
+/**
+ * Removes differences of case, accents, width and typographic punctuation, since SQLite folds
+ * only ASCII. The result is stored, so a change here needs a migration that recomputes it.
+ */
+export function foldText(text: string): string {
+  if (isAsciiText(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character]);
+}
