@@ -11,6 +11,7 @@ export const API_ERRORS = {
   media_not_referenced: { status: 404, description: 'No live record names this media id.' },
   sync_epoch_mismatch: { status: 409, description: 'X-Sync-Epoch is not the current syncEpoch.' },
   cursor_expired: { status: 410, description: 'Tombstones newer than the cursor were purged.' },
+  precondition_failed: { status: 412, description: 'A record was stored after ifUnchangedSince.' },
   payload_too_large: { status: 413, description: 'The body exceeds the size limit of the route.' },
   media_quota_exceeded: { status: 413, description: 'The upload exceeds the account quota.' },
   unsupported_media_type: { status: 415, description: 'The body has an unsupported format.' },

@@ -36,7 +36,7 @@ export function createOpenApiDocument() {
     });
   }
 
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: {
       title: 'Whichbox API',
@@ -45,4 +45,9 @@ export function createOpenApiDocument() {
         'Accounts, purchase verification, sync and media for Whichbox Pro. Sync and media routes check the session (401), then the entitlement (403), then the syncEpoch (409).',
     },
   });
+
+  // An OpenAPI discriminator must map to object schemas, and three record types are unions.
+  const syncRecord = document.components?.schemas?.SyncRecord;
+  if (syncRecord && 'discriminator' in syncRecord) delete syncRecord.discriminator;
+  return document;
 }

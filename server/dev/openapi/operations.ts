@@ -132,7 +132,7 @@ export const OPERATIONS: Operation[] = [
       'Each record gets its own result, so an invalid record never blocks the others. Send a live box in one request with its Space, Location, photos and label. At the end of the request every live photo and label without a live box becomes a tombstone with updatedAt 0 and the nil UUID as changeId, so that any surviving copy wins; if it was pushed in this request its result is still `accepted`. Media that no live record names is deleted.',
     request: { headers: syncHeadersSchema, body: createJsonBody(pushRequestSchema) },
     responses: { 200: createJsonResponse('The results are committed.', pushResponseSchema) },
-    errorCodes: [...SYNC_ERRORS, ...BODY_ERRORS],
+    errorCodes: [...SYNC_ERRORS, ...BODY_ERRORS, 'precondition_failed'],
   },
   {
     method: 'get',

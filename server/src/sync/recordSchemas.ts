@@ -102,8 +102,6 @@ export const syncRecordSchema = z
   ])
   .meta({
     id: 'SyncRecord',
-    // An OpenAPI discriminator cannot map to the nested unions.
-    discriminator: undefined,
     description:
       'Identified by type and id. A Space or Location tombstone keeps its fields; any other tombstone has `fields: null`. String lengths count code points.',
   });

@@ -13,11 +13,22 @@ const serverTimeSchema = epochMillisecondsSchema.describe(
 );
 
 export const pushRequestSchema = z
-  .object({ records: z.array(syncRecordSchema).max(MAX_BATCH_SIZE) })
+  .object({
+    records: z.array(syncRecordSchema).max(MAX_BATCH_SIZE),
+    ifUnchangedSince: z
+      .int()
+      .min(0)
+      .optional()
+      .describe(
+        'A cursor. If the server stored any record after it, nothing is stored and the response is 412.',
+      ),
+  })
   .meta({ id: 'PushRequest' });
 
 /** Leaves the records unparsed, so that each is accepted or rejected separately. */
-export const pushEnvelopeSchema = z.object({ records: z.array(z.unknown()).max(MAX_BATCH_SIZE) });
+export const pushEnvelopeSchema = pushRequestSchema.extend({
+  records: z.array(z.unknown()).max(MAX_BATCH_SIZE),
+});
 
 const rejectionCodeSchema = z
   .enum(['invalid_record', 'duplicate_record', 'updated_at_in_future', 'record_quota_exceeded'])
@@ -83,7 +94,7 @@ export const pullResponseSchema = z
     cursor: z
       .int()
       .describe(
-        'The next `since`: the server timestamp (microseconds) of the last record, or `since` for an empty page.',
+        'The next `since`: the server timestamp (microseconds) of the last record. On the last page, the newest timestamp issued to the account, even if its record was purged.',
       ),
     hasMore: z.boolean().describe('False on the last page.'),
     purgedThrough: z
