@@ -1,0 +1,103 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useBackButton } from '../hooks/useBackButton';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SheetBackground, SheetHandle } from './SheetSurface';
+
+interface Props {
+  title: string;
+  /** Called when the user dismisses the sheet. The parent must then unmount it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that opens when it mounts and closes when it unmounts. */
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useBackButton(onClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  // The library also reports the closing animation that follows an unmount.
+  function handleDismiss() {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      keyboardBlurBehavior="restore"
+      stackBehavior="push"
+      topInset={insets.top + spacing.screen}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: bottomInset }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color="textMuted"
+              variant="plain"
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -10, marginBottom: 6 },
+  title: { flex: 1 },
+});

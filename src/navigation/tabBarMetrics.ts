@@ -1,0 +1,8 @@
+import { useBottomInset } from '../hooks/useBottomInset';
+
+export const TAB_BAR_HEIGHT = 64;
+
+/** Returns the distance from the bottom screen edge at which content clears the tab bar. */
+export function useTabBarClearance(): number {
+  return useBottomInset() + TAB_BAR_HEIGHT + 14;
+}
