@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PrintableLabel } from '../types/printableLabel';
 
 /** The action that opened the Paywall. It selects the headline. */
 export type PaywallTrigger =
@@ -12,7 +13,8 @@ export type PaywallTrigger =
   | 'sync'
   | 'settings';
 
-export type PrintScope = { spaceId: string } | { locationId: string } | { boxIds: string[] };
+export type PrintScope =
+  { spaceId: string } | { locationId: string } | { boxIds: string[] } | { label: PrintableLabel };
 
 export type TabRoutes = {
   Boxes: undefined;

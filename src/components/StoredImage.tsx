@@ -1,0 +1,54 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useServices } from '../services/ServicesProvider';
+import type { Theme } from '../theme/theme';
+import { useStyles } from '../theme/ThemeProvider';
+import { Icon } from './Icon';
+
+interface Props {
+  /** Relative to the file storage; null while the file has not been downloaded. */
+  fileName: string | null;
+  contentFit?: ImageContentFit;
+  /** Shown when the file is missing. Defaults to an image glyph. */
+  placeholder?: ReactNode;
+  /** Must give the image a size. */
+  style: StyleProp<ViewStyle>;
+}
+
+export function StoredImage({ fileName, contentFit = 'cover', placeholder, style }: Props) {
+  const { fileStorage } = useServices();
+  const styles = useStyles(createStyles);
+  // Holds the URI rather than a flag, because list rows are recycled for other files.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const uri = fileName === null ? null : fileStorage.getUri(fileName);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {uri === null || uri === failedUri ? (
+        (placeholder ?? <Icon name="image-outline" size={26} color="textMuted" />)
+      ) : (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          contentFit={contentFit}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: colors.surfaceRaised,
+    },
+  });
+}
