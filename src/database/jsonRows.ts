@@ -17,3 +17,12 @@ export function selectJsonRows<Table extends SQLiteTable>(
   // Without a WHERE clause, SQLite parses the ON of a following upsert as a join constraint.
   return sql`select ${sql.raw(selection)} from json_each(${JSON.stringify(cells)}) where true`;
 }
+
+/** Returns the `set` of an upsert that overwrites every column but the key with the new row's. */
+export function buildExcludedColumns(table: SQLiteTable): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.entries(getTableColumns(table))
+      .filter(([, column]) => !column.primary)
+      .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+  );
+}

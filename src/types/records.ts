@@ -50,12 +50,15 @@ export interface LabelReference {
   normalizedText: string | null;
 }
 
-/** A box as lists, scan candidates and printed labels show it. */
+/** A box without its photo list, as lists, scan candidates and printed labels need it. */
 export interface BoxSummary {
   id: string;
   name: string;
   shelf: string;
   description: string;
+  notes: string;
+  createdAt: number;
+  updatedAt: number;
   locationId: string;
   locationName: string;
   spaceId: string;
@@ -67,8 +70,12 @@ export interface BoxSummary {
 }
 
 export interface Box extends BoxSummary {
-  notes: string;
   photos: Photo[];
-  createdAt: number;
-  updatedAt: number;
+}
+
+/** Selects the boxes that satisfy every given property; `{}` selects all. */
+export interface BoxFilter {
+  spaceId?: string;
+  locationId?: string;
+  boxIds?: string[];
 }
