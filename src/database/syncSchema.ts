@@ -20,6 +20,8 @@ export const syncState = sqliteTable('sync_state', {
   /** Server timestamps in microseconds. */
   cursor: integer('cursor').notNull().default(0),
   purgedThrough: integer('purged_through').notNull().default(0),
+  /** `required`: the next pull continues from 0. `running`: `unseen` flags await the last page. */
+  fullPullStatus: text('full_pull_status', { enum: ['required', 'running'] }),
   /** Server time minus device time at the last pull. */
   serverOffsetMs: integer('server_offset_ms').notNull().default(0),
 });

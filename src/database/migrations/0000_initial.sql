@@ -117,6 +117,7 @@ CREATE TABLE `sync_state` (
 	`sync_epoch` text,
 	`cursor` integer DEFAULT 0 NOT NULL,
 	`purged_through` integer DEFAULT 0 NOT NULL,
+	`full_pull_status` text,
 	`server_offset_ms` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
