@@ -1,13 +1,20 @@
 import type { SqlConnection } from '../database/sqlConnection';
+import type { Billing } from './billing';
+import type { Camera } from './camera';
 import type { FileSharer } from './fileSharer';
 import type { FileStorage } from './fileStorage';
+import type { FrameExtractor } from './frameExtractor';
 import type { Haptics } from './haptics';
 import type { ImageEncoder } from './imageEncoder';
 import type { Linking } from './linking';
 import type { Network } from './network';
 import type { PhotoPicker } from './photoPicker';
+import type { Printer } from './printer';
+import type { QrCodeReader } from './qrCodeReader';
 import type { SettingsStorage } from './settingsStorage';
+import type { TextRecognizer } from './textRecognizer';
 import type { TokenStorage } from './tokenStorage';
+import type { ViewCapturer } from './viewCapturer';
 
 /** Everything that differs off the phone. Each entry point builds one and passes it to `App`. */
 export interface AppServices {
@@ -17,7 +24,14 @@ export interface AppServices {
   fileStorage: FileStorage;
   imageEncoder: ImageEncoder;
   photoPicker: PhotoPicker;
+  camera: Camera;
+  frameExtractor: FrameExtractor;
+  qrCodeReader: QrCodeReader;
+  textRecognizer: TextRecognizer;
+  printer: Printer;
+  viewCapturer: ViewCapturer;
   fileSharer: FileSharer;
+  billing: Billing;
   linking: Linking;
   haptics: Haptics;
   network: Network;
