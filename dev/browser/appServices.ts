@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppServices } from '../../src/services/appServices';
+import { createDeviceNetwork } from '../../src/services/device/network';
+import { createDevicePhotoPicker } from '../../src/services/device/photoPicker';
+import { createDeviceQrCodeReader } from '../../src/services/device/qrCodeReader';
+import { openDeviceSqlConnection } from '../../src/services/device/sqlConnection';
+import { createBrowserCamera } from './camera';
+import { createBrowserFileSharer } from './fileSharer';
+import { createBrowserFileStorage } from './fileStorage';
+import { createBrowserFrameExtractor } from './frameExtractor';
+import { createBrowserImageEncoder } from './imageEncoder';
+import { createBrowserLinking } from './linking';
+import { createBrowserPrinter } from './printer';
+import { polyfillTextInputState } from './textInputState';
+import { createBrowserTextRecognizer } from './textRecognizer';
+import { createBrowserTokenStorage } from './tokenStorage';
+import { createBrowserViewCapturer } from './viewCapturer';
+
+/** Uses the phone's implementation of each service that works in a browser. */
+export async function createBrowserServices(
+  apiBaseUrl: string,
+): Promise<Omit<AppServices, 'billing'>> {
+  polyfillTextInputState();
+  return {
+    openSqlConnection: openDeviceSqlConnection,
+    settingsStorage: AsyncStorage,
+    tokenStorage: createBrowserTokenStorage(),
+    fileStorage: await createBrowserFileStorage(),
+    imageEncoder: createBrowserImageEncoder(),
+    photoPicker: createDevicePhotoPicker(),
+    camera: createBrowserCamera(),
+    frameExtractor: createBrowserFrameExtractor(),
+    qrCodeReader: createDeviceQrCodeReader(),
+    textRecognizer: createBrowserTextRecognizer(),
+    printer: createBrowserPrinter(),
+    viewCapturer: createBrowserViewCapturer(),
+    fileSharer: createBrowserFileSharer(),
+    linking: createBrowserLinking(),
+    haptics: { playFeedback() {} },
+    network: createDeviceNetwork(),
+    fetch: fetch.bind(window),
+    apiBaseUrl,
+    generateId: () => crypto.randomUUID(),
+    getCurrentTime: () => Date.now(),
+  };
+}
