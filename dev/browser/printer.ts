@@ -30,6 +30,7 @@ export function createBrowserPrinter(): Printer {
         document.body.append(frame);
       });
       frame.contentWindow?.print();
+      return { isCancelled: false };
     },
   };
 }

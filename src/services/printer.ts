@@ -8,6 +8,6 @@ export interface PrintDocument {
 export interface Printer {
   /** Renders the document and returns the URI of a temporary PDF file. */
   createPdf(printDocument: PrintDocument): Promise<string>;
-  /** Opens the system print dialog. Resolves on cancellation too, which Android does not report. */
-  openPrintDialog(printDocument: PrintDocument): Promise<void>;
+  /** Opens the system print dialog. Android never reports a cancellation. */
+  openPrintDialog(printDocument: PrintDocument): Promise<{ isCancelled: boolean }>;
 }

@@ -13,6 +13,7 @@ export function createFakePrinter(fileStorage: FileStorage): FakePrinter {
     createPdf: ({ html }) => fileStorage.writeTemporaryFile('print.pdf', html),
     async openPrintDialog(printDocument) {
       printedDocuments.push(printDocument);
+      return { isCancelled: false };
     },
   };
 }

@@ -29,10 +29,12 @@ it('passes the rendered PDF to the print dialog', async () => {
   expect(printAsync).toHaveBeenCalledWith({ uri: PDF_URI });
 });
 
-it('resolves when the iOS print dialog is cancelled', async () => {
+it('reports a closed iOS print dialog as a cancellation', async () => {
   printAsync.mockRejectedValue(createNativeError('ERR_PRINT_INCOMPLETE'));
 
-  await expect(createDevicePrinter().openPrintDialog(printDocument)).resolves.toBeUndefined();
+  await expect(createDevicePrinter().openPrintDialog(printDocument)).resolves.toEqual({
+    isCancelled: true,
+  });
 });
 
 it('rejects when the print job fails', async () => {

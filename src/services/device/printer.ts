@@ -13,8 +13,10 @@ export function createDevicePrinter(): Printer {
       const uri = await createPdf(printDocument);
       try {
         await printAsync({ uri });
+        return { isCancelled: false };
       } catch (error) {
-        if (!isCancellation(error)) throw error;
+        if (isCancellation(error)) return { isCancelled: true };
+        throw error;
       }
     },
   };
