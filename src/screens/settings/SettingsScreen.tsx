@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { TabTitle } from '../../components/TabTitle';
+import { useTabBarClearance } from '../../navigation/tabBarMetrics';
+import { AboutSection } from './AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
+import { ProCard } from './ProCard';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const paddingBottom = useTabBarClearance();
+  return (
+    <Screen>
+      <TabTitle title={t('settings.title')} />
+      <ScreenBody contentStyle={{ paddingBottom }}>
+        <ProCard />
+        <DataSection />
+        <AppearanceSection />
+        <AboutSection />
+      </ScreenBody>
+    </Screen>
+  );
+}
