@@ -1,7 +1,9 @@
 import type { ImageEncoder } from '../../src/services/imageEncoder';
 import type { FakeFileStorage } from './fileStorage';
 
-/** A fake image file holds this object as JSON. `subject` survives encoding and identifies it. */
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+
+/** A fake image file is the JPEG signature, then this as JSON. `subject` survives encoding. */
 export interface FakeImage {
   subject: string;
   width: number;
@@ -11,7 +13,8 @@ export interface FakeImage {
 /** Creates a temporary file that the fake encoder can read, and returns its URI. */
 export function addFakeImage(fileStorage: FakeFileStorage, overrides: Partial<FakeImage> = {}) {
   const image: FakeImage = { subject: 'photo', width: 4032, height: 3024, ...overrides };
-  return fileStorage.addTemporaryFile('photo.jpg', JSON.stringify(image));
+  const json = new TextEncoder().encode(JSON.stringify(image));
+  return fileStorage.addTemporaryFile('photo.jpg', Uint8Array.of(...JPEG_SIGNATURE, ...json));
 }
 
 /** Creates a temporary file that the fake encoder rejects, and returns its URI. */
@@ -20,7 +23,7 @@ export function addUnreadableImage(fileStorage: FakeFileStorage) {
 }
 
 export function decodeFakeImage(bytes: Uint8Array): FakeImage {
-  return JSON.parse(new TextDecoder().decode(bytes));
+  return JSON.parse(new TextDecoder().decode(bytes.slice(JPEG_SIGNATURE.length)));
 }
 
 export function createFakeImageEncoder(fileStorage: FakeFileStorage): ImageEncoder {
