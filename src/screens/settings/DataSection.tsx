@@ -16,7 +16,7 @@ export function DataSection() {
   const { requirePro } = useProGate();
   const { runningAction, outcome, restorePurchases } = usePurchaseActions();
   const isRestoring = runningAction === 'restore';
-  const proBadge = isPro ? undefined : <SolidBadge label={t('pro.badge')} color="highlight" />;
+  const proBadge = isPro ? undefined : <SolidBadge label={t('common.pro')} color="highlight" />;
 
   async function openExport() {
     if (await requirePro('exportCsv')) navigation.navigate('ExportCsv');
