@@ -45,3 +45,10 @@ export class ApiError extends Error {
     super(message, options);
   }
 }
+
+/** Returns a rejection handler that reports a failure of `serviceName` as a 503. */
+export function rethrowAsUnavailable(serviceName: string) {
+  return (cause: unknown): never => {
+    throw new ApiError('service_unavailable', `${serviceName} request failed.`, { cause });
+  };
+}

@@ -1,11 +1,13 @@
+import { DAY_MS, MINUTE_MS } from './durations.js';
+
 const MEBIBYTE = 1024 * 1024;
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Records in one push request or one pull page. */
 export const MAX_BATCH_SIZE = 500;
 /** Fits MAX_BATCH_SIZE boxes in which every character is a six-byte JSON escape. */
 export const MAX_PUSH_BODY_BYTES = 16 * MEBIBYTE;
+/** Every JSON body other than a push. */
+export const MAX_JSON_BODY_BYTES = 32 * 1024;
 export const MAX_MEDIA_BYTES = 10 * MEBIBYTE;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 export const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
@@ -14,13 +16,6 @@ export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_SIGN_IN_ATTEMPT_COUNT = 5;
 export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 
-export interface AccountQuota {
-  /** Includes tombstones that have not been purged. */
-  maxRecordCount: number;
-  maxMediaByteCount: number;
-}
-
-export const DEFAULT_ACCOUNT_QUOTA: AccountQuota = {
-  maxRecordCount: 250_000,
-  maxMediaByteCount: 50 * 1024 * MEBIBYTE,
-};
+/** Includes tombstones that have not been purged. */
+export const DEFAULT_MAX_ACCOUNT_RECORD_COUNT = 250_000;
+export const DEFAULT_MAX_ACCOUNT_MEDIA_BYTES = 50 * 1024 * MEBIBYTE;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { epochMillisecondsSchema, uuidSchema } from '../validation.js';
 
-/** `maxLength` counts code points. PostgreSQL's jsonb cannot store NUL or a lone surrogate. */
+/** `maxLength` counts code points. A NUL or a lone surrogate fails a batch in PostgreSQL. */
 function createTextSchema(maxLength: number) {
   return z
     .string()

@@ -61,6 +61,11 @@ export const pushResponseSchema = z
     results: z
       .array(pushResultSchema)
       .describe('`results[i]` is the result for the changeId sent in `records[i]`.'),
+    cursor: z
+      .int()
+      .describe(
+        'The newest server timestamp of the account after this push, for the `ifUnchangedSince` of the next batch. Not a pull cursor.',
+      ),
     serverTime: serverTimeSchema,
   })
   .meta({ id: 'PushResponse' });
@@ -116,3 +121,4 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;

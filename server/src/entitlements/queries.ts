@@ -1,0 +1,29 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Database } from '../database/database.js';
+import { entitlements } from '../database/schema.js';
+import { computeSha256 } from '../hashing.js';
+import type { VerifiedPurchase } from './purchaseVerifier.js';
+import type { Store } from './schemas.js';
+
+export function hasActiveEntitlement(userId: SQLWrapper, now: number) {
+  return sql<boolean>`exists (
+    select from ${entitlements}
+    where ${entitlements.userId} = ${userId}
+      and (${entitlements.expiresAt} is null or ${entitlements.expiresAt} > ${new Date(now)})
+  )`;
+}
+
+/** Binds the purchase to `userId`, which takes it from any account that claimed it earlier. */
+export async function saveEntitlement(
+  database: Database,
+  userId: string,
+  store: Store,
+  { purchaseId, productId, expiresAt }: VerifiedPurchase,
+): Promise<void> {
+  const values = { userId, productId, expiresAt: expiresAt === null ? null : new Date(expiresAt) };
+  await database
+    .insert(entitlements)
+    .values({ store, purchaseIdHash: computeSha256(purchaseId), ...values })
+    .onConflictDoUpdate({ target: [entitlements.store, entitlements.purchaseIdHash], set: values });
+}

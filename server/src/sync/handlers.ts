@@ -1,0 +1,27 @@
+import type { Request, Response } from 'express';
+
+import type { AppDependencies } from '../dependencies.js';
+import { parseInput } from '../validation.js';
+import { readPage } from './pull.js';
+import { applyPush } from './push.js';
+import {
+  pullQuerySchema,
+  pushEnvelopeSchema,
+  type PullResponse,
+  type PushResponse,
+} from './schemas.js';
+
+export function createSyncHandlers(dependencies: AppDependencies) {
+  return {
+    pushRecords: async (request: Request, response: Response<PushResponse>) => {
+      const envelope = parseInput(pushEnvelopeSchema, request.body);
+      const results = await applyPush(dependencies, response.locals.session.account, envelope);
+      response.json({ results, serverTime: dependencies.getCurrentTime() });
+    },
+
+    pullRecords: async (request: Request, response: Response<PullResponse>) => {
+      const query = parseInput(pullQuerySchema, request.query);
+      response.json(await readPage(dependencies, response.locals.session.account, query));
+    },
+  };
+}
