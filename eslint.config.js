@@ -6,7 +6,9 @@ const globals = require('globals');
 
 const PRODUCTION_FILES = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
-const NODE_COMPATIBLE_FILES = ['src/{api,csv,database,matching,photos,printing,sync}/**/*.ts'];
+const NODE_COMPATIBLE_FILES = [
+  'src/{api,csv,database,matching,photos,printing,scanning,sync}/**/*.ts',
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const APIS_MISSING_FROM_HERMES = [

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../services/ServicesProvider';
@@ -9,14 +9,15 @@ import { Icon } from './Icon';
 interface Props {
   /** Relative to the file storage; null while the file has not been downloaded. */
   fileName: string | null;
-  contentFit?: ImageContentFit;
+  /** Decodes the full resolution instead of the displayed size. */
+  isZoomable?: boolean;
   /** Shown when the file is missing. Defaults to an image glyph. */
   placeholder?: ReactNode;
   /** Must give the image a size. */
   style: StyleProp<ViewStyle>;
 }
 
-export function StoredImage({ fileName, contentFit = 'cover', placeholder, style }: Props) {
+export function StoredImage({ fileName, isZoomable, placeholder, style }: Props) {
   const { fileStorage } = useServices();
   const styles = useStyles(createStyles);
   // Holds the URI rather than a flag, because list rows are recycled for other files.
@@ -33,7 +34,7 @@ export function StoredImage({ fileName, contentFit = 'cover', placeholder, style
           recyclingKey={uri}
           accessibilityLabel=""
           cachePolicy="memory"
-          contentFit={contentFit}
+          allowDownscaling={!isZoomable}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BoxInput } from '../database/inputSchemas';
 import type { PrintableLabel } from '../types/printableLabel';
 
 /** The action that opened the Paywall. It selects the headline. */
@@ -27,8 +28,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SpaceEditor: { spaceId?: string };
   LocationEditor: { spaceId: string; locationId?: string };
-  NewBox: { spaceId: string; locationId?: string };
-  EditBox: { boxId: string };
+  /** `draft` restores the input of an edit that the system interrupted. */
+  NewBox: { spaceId: string; locationId?: string; draft?: BoxInput };
+  EditBox: { boxId: string; draft?: BoxInput };
   BoxDetail: { boxId: string };
   PhotoViewer: { boxId: string; photoIndex: number };
   ShowLabel: { boxId: string };

@@ -1,0 +1,89 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { MAX_PHOTO_COUNT } from '../../../config/limits';
+import type { BoxInput } from '../../../database/inputSchemas';
+import { useServices } from '../../../services/ServicesProvider';
+import { spacing } from '../../../theme/metrics';
+import { AddPhotoTile } from './AddPhotoTile';
+import type { DraftTarget } from './draftStorage';
+import { PhotoTile } from './PhotoTile';
+import { usePhotoPicking } from './usePhotoPicking';
+
+const COLUMN_COUNT = 4;
+const MAX_TILE_SIZE = 104;
+
+interface Props {
+  form: UseFormReturn<BoxInput>;
+  target: DraftTarget;
+  unreadableUri: string | undefined;
+}
+
+export function PhotosField({ form, target, unreadableUri }: Props) {
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const { photos, setPhotos, addPhotos, problem, isLibraryDenied, isFull } = usePhotoPicking(
+    form,
+    target,
+  );
+  const totalTileWidth =
+    useWindowDimensions().width - 2 * spacing.screen - (COLUMN_COUNT - 1) * spacing.list;
+  const tileSize = Math.min(Math.floor(totalTileWidth / COLUMN_COUNT), MAX_TILE_SIZE);
+
+  return (
+    <Section title={t('boxes.photos.title')} detail={`${photos.length} / ${MAX_PHOTO_COUNT}`}>
+      <View style={styles.grid}>
+        {photos.map((photo, photoIndex) => (
+          <PhotoTile
+            key={'uri' in photo ? photo.uri : photo.photoId}
+            photo={photo}
+            position={photoIndex + 1}
+            size={tileSize}
+            isUnreadable={'uri' in photo && photo.uri === unreadableUri}
+            onRemove={() => setPhotos(photos.filter((other) => other !== photo))}
+          />
+        ))}
+        <AddPhotoTile
+          icon="camera-outline"
+          label={t('boxes.photos.camera')}
+          size={tileSize}
+          isDisabled={isFull}
+          onPress={() => addPhotos('camera')}
+        />
+        {!isLibraryDenied && (
+          <AddPhotoTile
+            icon="images-outline"
+            label={t('boxes.photos.library')}
+            size={tileSize}
+            isDisabled={isFull}
+            onPress={() => addPhotos('library')}
+          />
+        )}
+      </View>
+      {isFull && (
+        <AppText variant="bodySmall" color="textMuted">
+          {t('common.validation.tooManyPhotos')}
+        </AppText>
+      )}
+      {problem && (
+        <Notice tone="danger" message={t(`boxes.photos.${problem}`)}>
+          {problem !== 'pickFailed' && (
+            <Button
+              variant="outline"
+              label={t('common.openSettings')}
+              onPress={() => linking.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.list },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { BoxCard } from '../../../components/BoxCard';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { LABEL_METHOD_APPEARANCE } from '../../../components/labelMethodAppearance';
+import type { BoxSummary } from '../../../types/records';
+
+interface Props {
+  box: BoxSummary;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function BoxRow({ box, isSelected, onPress, onLongPress }: Props) {
+  const { t } = useTranslation();
+  const isSelecting = isSelected !== undefined;
+  const labelStatus = box.label
+    ? t(`common.labelMethods.${box.label.method}`)
+    : t('boxes.list.noLabel');
+
+  function renderTrailing() {
+    if (isSelected) return <Icon name="checkmark-circle" size={28} color="accentText" />;
+    if (isSelecting) return <Icon name="ellipse-outline" size={28} color="textMuted" />;
+    if (box.label) return <IconTile {...LABEL_METHOD_APPEARANCE[box.label.method]} size={32} />;
+    return <Badge label={labelStatus} tone="neutral" style={styles.noLabel} />;
+  }
+
+  return (
+    <BoxCard
+      box={box}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={`${box.name}, ${box.shelf}, ${labelStatus}`}
+      aria-checked={isSelected}
+      tone={isSelected ? 'accent' : undefined}
+      trailing={renderTrailing()}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      <AppText variant="heading" numberOfLines={1}>
+        {box.name}
+      </AppText>
+      {box.description !== '' && (
+        <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
+          {box.description.replace(/\s*\n\s*/g, ' · ')}
+        </AppText>
+      )}
+      <AppText variant="mono" color="textMuted" numberOfLines={1}>
+        {box.shelf}
+      </AppText>
+    </BoxCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  noLabel: { borderStyle: 'dashed', backgroundColor: 'transparent' },
+});

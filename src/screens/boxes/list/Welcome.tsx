@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { useTabBarClearance } from '../../../navigation/tabBarMetrics';
+import { spacing } from '../../../theme/metrics';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+const FEATURES = [
+  { key: 'record', icon: 'cube-outline', tone: 'accent' },
+  { key: 'label', icon: 'pricetag-outline', tone: 'highlight' },
+  { key: 'find', icon: 'scan-outline', tone: 'primary' },
+] as const;
+
+const MIN_TALL_SCREEN_HEIGHT = 740;
+
+/** The Boxes tab before the first Space exists. */
+export function Welcome() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const paddingBottom = useTabBarClearance();
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+
+  return (
+    <View style={[styles.container, { paddingBottom }]}>
+      <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+        <WelcomeIllustration height={isTallScreen ? 182 : 96} />
+        <View style={styles.heading}>
+          <AppText role="heading" variant={isTallScreen ? 'display' : 'title'} align="center">
+            {t('boxes.welcome.title')}
+          </AppText>
+          <AppText variant="bodySmall" color="textMuted" align="center">
+            {t('boxes.space.introduction')}
+          </AppText>
+        </View>
+        {FEATURES.map(({ key, icon, tone }) => (
+          <View key={key} style={styles.feature}>
+            <IconTile icon={icon} tone={tone} />
+            <View style={styles.featureText}>
+              <AppText variant="heading">{t(`boxes.welcome.${key}.title`)}</AppText>
+              <AppText variant="bodySmall" color="textMuted">
+                {t(`boxes.welcome.${key}.message`)}
+              </AppText>
+            </View>
+          </View>
+        ))}
+      </ScrollView>
+      <Button
+        label={t('boxes.welcome.createSpace')}
+        onPress={() => navigation.navigate('SpaceEditor', {})}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'center' },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.card, paddingHorizontal: 30, paddingVertical: spacing.screen },
+  heading: { gap: 6, marginVertical: 6 },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
+  featureText: { flex: 1 },
+  button: { marginHorizontal: 30, marginTop: 8 },
+});
