@@ -13,3 +13,5 @@ export const MAX_CONSECUTIVE_CAPTURE_FAILURES = 5;
 export const NO_MATCH_TIMEOUT_MS = 8000;
 /** How long the notice for an unregistered QR code stays after the code was last seen. */
 export const UNKNOWN_CODE_NOTICE_MS = 4000;
+/** Longer than a label, because a correction starts from all the text in the viewfinder. */
+export const MAX_TYPED_TEXT_LENGTH = 1000;

@@ -8,29 +8,29 @@ import {
   type RecognitionServices,
 } from './recognition';
 
-export type RefusalReason = 'noShape' | 'hasQrCode' | 'noText';
-
-export type LabelReading<Value> =
-  { status: 'accepted'; value: Value } | { status: 'refused'; reason: RefusalReason };
-
 export interface ReferencePhoto extends VisualReference {
+  kind: 'photo';
   /** A temporary file that the receiver deletes. */
   imageUri: string;
 }
+
+export type CapturedLabel = ReferencePhoto | { kind: 'text'; text: string };
+export type RefusalReason = 'noShape' | 'hasQrCode' | 'noText';
+type LabelReading = CapturedLabel | { kind: 'refusal'; reason: RefusalReason };
 
 /** Finds the shape to register in `frame`. The frame's image is deleted unless it is accepted. */
 export async function readReferencePhoto(
   services: RecognitionServices,
   frame: Frame,
-): Promise<LabelReading<ReferencePhoto>> {
+): Promise<LabelReading> {
   let reference: VisualReference | null = null;
   try {
     // All QR codes hash alike, so this label would match every one of them.
     const qrPayloads = await readQrPayloads(services, frame);
-    if (qrPayloads.length > 0) return { status: 'refused', reason: 'hasQrCode' };
+    if (qrPayloads.length > 0) return { kind: 'refusal', reason: 'hasQrCode' };
     reference = findVisualReference(decodePngFrame(frame.pngBase64), 'photo');
-    if (!reference) return { status: 'refused', reason: 'noShape' };
-    return { status: 'accepted', value: { ...reference, imageUri: frame.imageUri } };
+    if (!reference) return { kind: 'refusal', reason: 'noShape' };
+    return { kind: 'photo', imageUri: frame.imageUri, ...reference };
   } finally {
     if (!reference) await services.fileStorage.deleteTemporaryFile(frame.imageUri);
   }
@@ -40,8 +40,8 @@ export async function readReferencePhoto(
 export async function readLabelText(
   services: RecognitionServices,
   frame: Frame,
-): Promise<LabelReading<string>> {
+): Promise<LabelReading> {
   const lines = await recognizeLinesAndDeleteImage(services, frame);
   const text = lines.filter((line) => normalizeLabelText(line) !== '').join(' ');
-  return text ? { status: 'accepted', value: text } : { status: 'refused', reason: 'noText' };
+  return text ? { kind: 'text', text } : { kind: 'refusal', reason: 'noText' };
 }

@@ -33,6 +33,7 @@ export type ScanEvent =
   | { type: 'typingCancelled' }
   | { type: 'textSubmitted'; result: ScanResult }
   | { type: 'candidateOpened' }
+  | { type: 'boxesChanged'; liveBoxIds: Set<string> }
   | { type: 'restarted' };
 
 export const INITIAL_SCAN_SESSION: ScanSession = {
@@ -71,6 +72,8 @@ export function reduceScanSession(session: ScanSession, event: ScanEvent): ScanS
       return replaceTextResult(session, event.result);
     case 'candidateOpened':
       return { ...session, phase: 'finished' };
+    case 'boxesChanged':
+      return removeDeletedBoxes(session, event.liveBoxIds);
     case 'restarted':
       return INITIAL_SCAN_SESSION;
   }
@@ -108,4 +111,10 @@ function replaceTextResult(session: ScanSession, result: ScanResult): ScanSessio
     recognizedLines: result.recognizedLines,
     hasUnregisteredCode: false,
   };
+}
+
+function removeDeletedBoxes(session: ScanSession, liveBoxIds: Set<string>): ScanSession {
+  const candidates = session.candidates.filter(({ boxId }) => liveBoxIds.has(boxId));
+  if (candidates.length === session.candidates.length) return session;
+  return candidates.length > 0 ? { ...session, candidates } : INITIAL_SCAN_SESSION;
 }

@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { createFrameCapture } from '../../scanning/frameCapture';
+import type { CameraHandle } from '../../services/camera';
+import { useServices } from '../../services/ServicesProvider';
+import { computeCameraLayout } from './cameraLayout';
+import { useCameraPermission } from './useCameraPermission';
+
+interface Options {
+  /** The space kept free above the viewfinder. */
+  headerHeight: number;
+  /** The space kept free between the viewfinder and `bottomInset`. */
+  controlsHeight: number;
+  /** The distance that the controls keep from the bottom screen edge. */
+  bottomInset: number;
+}
+
+export type CameraController = ReturnType<typeof useCameraController>;
+
+/**
+ * The state of a `LabelCamera`. The camera runs only while its screen is focused and the app is in
+ * the foreground.
+ */
+export function useCameraController({ headerHeight, controlsHeight, bottomInset }: Options) {
+  const { frameExtractor } = useServices();
+  const isFocused = useIsFocused();
+  const isVisible = useIsAppActive() && isFocused;
+  const { permission, requestPermission } = useCameraPermission(isVisible);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [handle, setHandle] = useState<CameraHandle | null>(null);
+  const isRunning = isVisible && permission === 'granted' && !hasFailed;
+
+  const { width, height } = useSafeAreaFrame();
+  const top = useSafeAreaInsets().top + headerHeight;
+  const bottom = bottomInset + controlsHeight;
+  const layout = useMemo(
+    () => computeCameraLayout({ width, height }, { top, bottom }),
+    [width, height, top, bottom],
+  );
+
+  const [captureFromHandle] = useState(() => createFrameCapture(frameExtractor));
+  const captureFrame = useMemo(
+    () => (isRunning && handle ? () => captureFromHandle(handle, layout) : null),
+    [captureFromHandle, handle, isRunning, layout],
+  );
+
+  useEffect(() => {
+    if (!isRunning) return;
+    return () => {
+      setHandle(null);
+      setIsTorchOn(false);
+    };
+  }, [isRunning]);
+
+  const permissionProblem = permission === 'granted' ? null : permission;
+  return {
+    layout,
+    bottomInset,
+    isVisible,
+    isRunning,
+    /** Why the camera cannot run, or null. */
+    problem: permissionProblem ?? (hasFailed ? ('failed' as const) : null),
+    /** Null until the camera is ready for stills. */
+    captureFrame,
+    isTorchOn,
+    setIsTorchOn,
+    setHandle,
+    setHasFailed,
+    requestPermission,
+  };
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LabelIndex } from '../../matching/labelIndex';
+import { useTabBarClearance } from '../../navigation/tabBarMetrics';
+import { CameraToolbar } from '../camera/CameraToolbar';
+import { LabelCamera } from '../camera/LabelCamera';
+import { useCameraController } from '../camera/useCameraController';
+import { LabelTextEntry } from './LabelTextEntry';
+import { ScanGuidance } from './ScanGuidance';
+import { ScanNotices } from './ScanNotices';
+import { ScanResults } from './ScanResults';
+import { ScanSheet } from './ScanSheet';
+import { useScanSession } from './useScanSession';
+
+interface Props {
+  labelIndex: LabelIndex;
+  hasLabels: boolean;
+}
+
+export function Scanner({ labelIndex, hasLabels }: Props) {
+  const navigation = useNavigation();
+  const camera = useCameraController({
+    headerHeight: 0,
+    controlsHeight: 204,
+    bottomInset: useTabBarClearance(),
+  });
+  const { session, dispatch, ...scan } = useScanSession(labelIndex, camera);
+  const isSearching = session.phase === 'searching';
+  const isReadingPhoto = session.phase === 'readingPhoto';
+  const isSheetOpen = !isSearching && !isReadingPhoto;
+  const recognizedText = session.recognizedLines.join('\n');
+
+  const restart = () => dispatch({ type: 'restarted' });
+  const startTyping = () => dispatch({ type: 'typingStarted' });
+
+  function openBox(boxId: string) {
+    dispatch({ type: 'candidateOpened' });
+    navigation.navigate('BoxDetail', { boxId });
+  }
+
+  // Only typed text is passed on: recognised text holds the other print on the cardboard too.
+  function openSearch() {
+    const params =
+      session.source === 'typedText' ? { query: session.recognizedLines.join(' ') } : undefined;
+    restart();
+    navigation.navigate('Tabs', { screen: 'Search', params });
+  }
+
+  return (
+    <>
+      <LabelCamera
+        controller={camera}
+        isSweeping={isSearching}
+        isLifted={isSheetOpen}
+        onQrCodeScanned={scan.scanQrPayload}
+        header={
+          isSearching && (
+            <ScanNotices
+              hasLabels={hasLabels}
+              isCameraRunning={camera.isRunning}
+              isUnregisteredCodeInView={scan.isUnregisteredCodeInView}
+              recognizedLines={session.recognizedLines}
+              onEditText={startTyping}
+            />
+          )
+        }
+        toolbar={
+          !isSheetOpen && (
+            <CameraToolbar
+              controller={camera}
+              isBusy={isReadingPhoto}
+              onPickPhoto={scan.scanLibraryPhoto}
+              onType={startTyping}
+            />
+          )
+        }
+      >
+        {!isSheetOpen && camera.isRunning && (
+          <ScanGuidance isReadingPhoto={isReadingPhoto} onOpenSearch={openSearch} />
+        )}
+      </LabelCamera>
+
+      {isSheetOpen && (
+        <ScanSheet onClose={restart}>
+          {session.phase === 'typing' ? (
+            <LabelTextEntry
+              initialText={recognizedText}
+              onSubmit={scan.scanTypedText}
+              onCancel={() => dispatch({ type: 'typingCancelled' })}
+            />
+          ) : (
+            <ScanResults
+              session={session}
+              onOpenBox={openBox}
+              onOpenSearch={openSearch}
+              onEditText={startTyping}
+              onScanAgain={restart}
+            />
+          )}
+        </ScanSheet>
+      )}
+    </>
+  );
+}
