@@ -1,0 +1,40 @@
+import type { RejectionCode } from '../api/apiTypes';
+import type { TransferSummary } from './media/runTransfers';
+import { transferMedia } from './media/transferMedia';
+import { pullChanges } from './pull/pullChanges';
+import { pushChanges } from './push/pushChanges';
+import { selectPushQueue } from './push/pushQueue';
+import type { CycleContext } from './syncTypes';
+
+/** The last round is unconditional, so that a busy second device cannot starve this one. */
+const MAX_PUSH_ROUND_COUNT = 3;
+
+export interface ExchangeSummary {
+  /** Why the server refused records. They stay dirty. */
+  rejectionCodes: Set<RejectionCode>;
+  hasQueuedRecords: boolean;
+  media: TransferSummary;
+}
+
+/**
+ * Pulls, pushes and transfers media. A pull follows every push, because it returns the images to
+ * upload and the photos and labels that the server tombstoned.
+ */
+export async function exchangeChanges(context: CycleContext): Promise<ExchangeSummary> {
+  let lastPage = await pullChanges(context);
+  let queue = await context.database.runQuery(selectPushQueue);
+  let rejectionCodes = new Set<RejectionCode>();
+
+  for (let round = 1; round <= MAX_PUSH_ROUND_COUNT; round++) {
+    if (queue.length === 0 || rejectionCodes.size > 0) break;
+    const pulledCursor = round < MAX_PUSH_ROUND_COUNT ? lastPage.cursor : undefined;
+    rejectionCodes = await pushChanges(context, queue, pulledCursor);
+    // These records now carry the server's time, so the next round can succeed.
+    rejectionCodes.delete('updated_at_in_future');
+    lastPage = await pullChanges(context);
+    queue = await context.database.runQuery(selectPushQueue);
+  }
+
+  const media = await transferMedia(context, lastPage.missingMediaIds);
+  return { rejectionCodes, hasQueuedRecords: queue.length > 0, media };
+}

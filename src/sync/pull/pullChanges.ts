@@ -1,0 +1,75 @@
+import { hasErrorCode } from '../../api/apiError';
+import type { PullResponse } from '../../api/apiTypes';
+import { mergeServerRecords } from '../records/mergeServerRecords';
+import {
+  flagAllRecords,
+  runSyncTransaction,
+  type SyncTransaction,
+} from '../records/syncTransaction';
+import {
+  readStoredState,
+  selectStoredState,
+  upsertStoredState,
+  writeStoredState,
+} from '../storedState';
+import type { CycleContext } from '../syncTypes';
+import { deleteOrphanedDependents, resolveUnseenRecords } from './pullCleanup';
+
+async function fetchNextPage(context: CycleContext): Promise<PullResponse> {
+  const { cursor, purgedThrough } = await readStoredState(context);
+  if (cursor === 0) {
+    await flagAllRecords(context, 'unseen');
+    await writeStoredState(context, { fullPullStatus: 'running' });
+  }
+  try {
+    return await context.api.pullRecords(context.syncEpoch, { since: cursor, purgedThrough });
+  } catch (error) {
+    if (cursor === 0 || !hasErrorCode(error, 'cursor_expired')) throw error;
+    await writeStoredState(context, { cursor: 0 });
+    return fetchNextPage(context);
+  }
+}
+
+/** Returns false when the pull must continue from cursor 0. */
+async function finishPull(transaction: SyncTransaction, lastPage: PullResponse) {
+  const { executor } = transaction;
+  const { fullPullStatus } = await selectStoredState(executor);
+  if (fullPullStatus === 'required') {
+    await upsertStoredState(executor, { cursor: 0 });
+    return false;
+  }
+  if (fullPullStatus === 'running') {
+    await resolveUnseenRecords(transaction);
+    await upsertStoredState(executor, { fullPullStatus: null });
+  }
+  if (fullPullStatus === 'running' || lastPage.records.length > 0) {
+    await deleteOrphanedDependents(transaction);
+  }
+  return true;
+}
+
+/**
+ * Stores every page after the stored cursor, each with its cursor in one transaction.
+ * Returns the last page.
+ */
+export async function pullChanges(context: CycleContext): Promise<PullResponse> {
+  let completedCount = 0;
+  while (true) {
+    const page = await fetchNextPage(context);
+    const receivedAt = context.getCurrentTime();
+    const isComplete = await runSyncTransaction(context, async (transaction) => {
+      await mergeServerRecords(transaction, page.records);
+      await upsertStoredState(transaction.executor, {
+        cursor: page.cursor,
+        purgedThrough: page.purgedThrough,
+        serverOffsetMs: page.serverTime - receivedAt,
+        lastPullAt: receivedAt,
+      });
+      return !page.hasMore && finishPull(transaction, page);
+    });
+    if (isComplete) return page;
+
+    completedCount += page.records.length;
+    context.onProgress?.({ phase: 'pull', completedCount, totalCount: null });
+  }
+}
