@@ -6,9 +6,9 @@ import { createFakeSqlConnection } from '../fakes/sqlConnection';
 
 export type TestContext = Awaited<ReturnType<typeof openTestContext>>;
 
-/** Opens a migrated in-memory database with fake files and a clock that only the test moves. */
-export async function openTestContext() {
-  const connection = createFakeSqlConnection();
+/** Opens a migrated database with fake files and a clock that only the test moves. */
+export async function openTestContext(databasePath = ':memory:') {
+  const connection = createFakeSqlConnection(databasePath);
   const fileStorage = createFakeFileStorage();
   const clock = { currentTime: Date.UTC(2027, 0, 1) };
   const context = await openRepositoryContext(connection, {

@@ -1,0 +1,45 @@
+import type { TextSegment } from './highlight';
+
+// Lengths count code points.
+const CONTEXT_LENGTH = 12;
+const TRAILING_LENGTH = 80;
+const MAX_SEGMENT_COUNT = 12;
+
+/** Returns at most the first `maxLength` characters, without a partial word if there is a space. */
+function takeStart(characters: string[], maxLength: number): string {
+  const spaceIndex = characters.lastIndexOf(' ', maxLength);
+  return characters.slice(0, spaceIndex === -1 ? maxLength : spaceIndex).join('');
+}
+
+/** Returns at most the last `maxLength` characters, without a partial word if there is a space. */
+function takeEnd(characters: string[], maxLength: number): string {
+  const spaceIndex = characters.indexOf(' ', -maxLength - 1);
+  return characters.slice(spaceIndex === -1 ? -maxLength : spaceIndex + 1).join('');
+}
+
+function shortenContext(text: string, isFirst: boolean, isLast: boolean): string {
+  const characters = [...text];
+  if (isLast) {
+    return characters.length > TRAILING_LENGTH
+      ? `${takeStart(characters, TRAILING_LENGTH)}…`
+      : text;
+  }
+  if (isFirst) {
+    return characters.length > CONTEXT_LENGTH ? `…${takeEnd(characters, CONTEXT_LENGTH)}` : text;
+  }
+  return characters.length > 2 * CONTEXT_LENGTH
+    ? `${takeStart(characters, CONTEXT_LENGTH)} … ${takeEnd(characters, CONTEXT_LENGTH)}`
+    : text;
+}
+
+/** Shortens the text around the matches and joins its lines, so that they fit a result row. */
+export function buildSnippet(segments: TextSegment[]): TextSegment[] {
+  return segments.slice(0, MAX_SEGMENT_COUNT).map((segment, index) => {
+    if (segment.isMatch) return segment;
+    const text = segment.text.replace(/\s+/g, ' ');
+    return {
+      text: shortenContext(text, index === 0, index === segments.length - 1),
+      isMatch: false,
+    };
+  });
+}
