@@ -1,16 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Waits until the log has a sign-in code for `email`, and returns the latest. */
-export async function waitForSignInCode(readLog: () => string | Promise<string>, email: string) {
+/** Waits until the fake backend has logged a sign-in code for `email`, and returns the latest. */
+export async function readFakeSignInCode(page: Page, email: string) {
   const prefix = `Sign-in code for ${email}: `;
-  await expect.poll(readLog).toContain(prefix);
-  const log = await readLog();
-  return log.slice(log.lastIndexOf(prefix) + prefix.length).split(/\s/)[0];
-}
 
-/** The fake backend prints its codes to the browser console. */
-export function readFakeSignInCode(page: Page, email: string) {
-  const readConsole = async () =>
-    (await page.consoleMessages()).map((message) => message.text()).join('\n');
-  return waitForSignInCode(readConsole, email);
+  async function findLatestLine() {
+    const lines = (await page.consoleMessages()).map((message) => message.text());
+    return lines.findLast((line) => line.startsWith(prefix));
+  }
+
+  await expect.poll(findLatestLine).toBeDefined();
+  return (await findLatestLine())!.slice(prefix.length);
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { type ApiServer, startApiServer } from './apiServer';
+import { type ServerProcess, startServerProcess } from '../../test/support/serverProcess';
 import { createTestCamera, type TestCamera } from './camera';
 import { findChromiumPath } from './chromium';
 
@@ -14,30 +14,23 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  temporaryDirectory: string;
   camera: TestCamera;
   /** The dev server on its own port and database. It starts when a test first uses it. */
-  apiServer: ApiServer;
+  apiServer: ServerProcess;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  temporaryDirectory: [
-    async ({}, provide) => {
-      const directory = await mkdtemp(path.join(tmpdir(), 'whichbox-e2e-'));
-      await provide(directory);
-      await rm(directory, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
   camera: [
-    async ({ temporaryDirectory }, provide) => {
-      await provide(await createTestCamera(path.join(temporaryDirectory, 'camera.y4m')));
+    async ({}, provide) => {
+      const videoDirectory = await mkdtemp(path.join(tmpdir(), 'whichbox-camera-'));
+      await provide(await createTestCamera(path.join(videoDirectory, 'camera.y4m')));
+      await rm(videoDirectory, { recursive: true });
     },
     { scope: 'worker' },
   ],
   apiServer: [
-    async ({ temporaryDirectory }, provide) => {
-      const apiServer = await startApiServer(path.join(temporaryDirectory, 'media'));
+    async ({}, provide) => {
+      const apiServer = await startServerProcess();
       await provide(apiServer);
       await apiServer.stop();
     },
