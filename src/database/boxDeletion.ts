@@ -7,7 +7,7 @@ import type { RepositoryContext } from './repositoryContext';
 import { boxes, labelReferences, photos } from './schema';
 import { boxBaseVersions, boxConflicts } from './syncSchema';
 
-const ERASED_CONTENT = { name: '', shelf: '', description: '', notes: '' };
+export const ERASED_BOX_CONTENT = { name: '', shelf: '', description: '', notes: '' };
 
 /** Deletes every row that belongs to the boxes, and returns the media ids that those rows named. */
 export async function deleteBoxDependents(
@@ -36,8 +36,8 @@ export async function tombstoneBoxes(
     .update(boxes)
     .set({
       deleted: true,
-      ...ERASED_CONTENT,
-      ...deriveBoxColumns(ERASED_CONTENT),
+      ...ERASED_BOX_CONTENT,
+      ...deriveBoxColumns(ERASED_BOX_CONTENT),
       ...buildUpdateStamp(boxes, stamp),
     })
     .where(and(isOneOf(boxes.id, boxIds), isLive(boxes)));

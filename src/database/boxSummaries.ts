@@ -19,6 +19,7 @@ export const LABEL_FIELDS = {
   visualHash: labelReferences.visualHash,
   text: labelReferences.text,
   normalizedText: labelReferences.normalizedText,
+  updatedAt: labelReferences.updatedAt,
 };
 
 const firstPhotoId = sql<string | null>`(

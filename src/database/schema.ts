@@ -98,6 +98,9 @@ export const labelReferences = sqliteTable(
   },
   (table) => [
     index('dirty_label_references').on(table.id).where(isDirty),
+    index('label_references_by_text')
+      .on(table.searchText, table.deleted, table.id)
+      .where(sql`search_text <> ''`),
     index('label_references_by_image')
       .on(table.referenceImageId)
       .where(sql`reference_image_id is not null`),

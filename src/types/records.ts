@@ -48,6 +48,7 @@ export interface LabelReference {
   visualHash: string | null;
   text: string | null;
   normalizedText: string | null;
+  updatedAt: number;
 }
 
 /** A box without its photo list, as lists, scan candidates and printed labels need it. */

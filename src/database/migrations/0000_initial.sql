@@ -38,6 +38,7 @@ CREATE TABLE `label_references` (
 );
 --> statement-breakpoint
 CREATE INDEX `dirty_label_references` ON `label_references` (`id`) WHERE dirty = 1;--> statement-breakpoint
+CREATE INDEX `label_references_by_text` ON `label_references` (`search_text`,`deleted`,`id`) WHERE search_text <> '';--> statement-breakpoint
 CREATE INDEX `label_references_by_image` ON `label_references` (`reference_image_id`) WHERE reference_image_id is not null;--> statement-breakpoint
 CREATE TABLE `locations` (
 	`id` text PRIMARY KEY NOT NULL,

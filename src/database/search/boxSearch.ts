@@ -4,7 +4,7 @@ import { isOneOf } from '../conditions';
 import type { Database, QueryExecutor } from '../database';
 import { boxes } from '../schema';
 import { foldText } from './foldText';
-import { countMatchingBoxes, selectMatchingBoxIds, type SearchCriteria } from './searchQueries';
+import { selectMatchingBoxIds, type SearchCriteria } from './searchQueries';
 import { buildSearchResult, type SearchResult } from './searchResult';
 import { findSimilarWords, isCorrectableTerm } from './similarWords';
 import { createVocabularyReader } from './vocabulary';
@@ -33,12 +33,10 @@ export function isQueryTooLong(query: string): boolean {
 }
 
 async function selectPage(executor: QueryExecutor, criteria: SearchCriteria, offset: number) {
-  const boxIds = await selectMatchingBoxIds(executor, criteria, {
+  const { boxIds, totalCount } = await selectMatchingBoxIds(executor, criteria, {
     offset,
     limit: SEARCH_PAGE_SIZE,
   });
-  const isOnlyPage = offset === 0 && boxIds.length < SEARCH_PAGE_SIZE;
-  const totalCount = isOnlyPage ? boxIds.length : await countMatchingBoxes(executor, criteria);
   if (boxIds.length === 0) return { results: [], totalCount };
 
   const summaries = await selectBoxSummaries(executor, isOneOf(boxes.id, boxIds));
@@ -74,6 +72,7 @@ export function createBoxSearch(database: Database) {
 
       const vocabulary = await readVocabulary(executor);
       const termSpellings = terms.map((term) => [term, ...findSimilarWords(term, vocabulary)]);
+      if (termSpellings.every((spellings) => spellings.length === 1)) return EMPTY_PAGE;
       const similarPage = await selectPage(executor, { termSpellings, spaceId }, offset);
       return { ...similarPage, isSimilar: similarPage.totalCount > 0 };
     });

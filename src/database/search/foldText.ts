@@ -31,16 +31,12 @@ const REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
-export function isAsciiText(text: string): boolean {
-  return ASCII_TEXT.test(text);
-}
-
 /**
  * Removes differences of case, accents, width and typographic punctuation, since SQLite folds
  * only ASCII. The result is stored, so a change here needs a migration that recomputes it.
  */
 export function foldText(text: string): string {
-  if (isAsciiText(text)) return text.toLowerCase();
+  if (ASCII_TEXT.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,12 +1,12 @@
-import { foldText, isAsciiText } from './foldText';
+import { foldText } from './foldText';
 
 export interface TextSegment {
   text: string;
   isMatch: boolean;
 }
 
-/** A base character with its combining marks, which must stay in one segment. */
-const CHARACTER_CLUSTER = /\P{M}\p{M}*|\p{M}+/gu;
+const NON_ASCII_CHARACTER = /\P{ASCII}/gu;
+const COMBINING_MARK = /\p{M}/u;
 
 /** Returns 1 for each code unit of `foldedText` that lies in an occurrence of a term. */
 function markMatches(foldedText: string, foldedTerms: string[]): Uint8Array {
@@ -21,23 +21,38 @@ function markMatches(foldedText: string, foldedTerms: string[]): Uint8Array {
   return marks;
 }
 
+/** Moves `foldedMarks` to the offsets of `text`: folding changes lengths ("ß" becomes "ss"). */
+function unfoldMarks(text: string, foldedMarks: Uint8Array): Uint8Array {
+  const marks = new Uint8Array(text.length);
+  let offset = 0;
+  let foldedOffset = 0;
+  for (const { 0: character, index } of text.matchAll(NON_ASCII_CHARACTER)) {
+    const foldedIndex = foldedOffset + index - offset;
+    marks.set(foldedMarks.subarray(foldedOffset, foldedIndex), offset);
+    offset = index + character.length;
+    foldedOffset = foldedIndex + foldText(character).length;
+
+    const extendsPrevious = foldedOffset === foldedIndex || COMBINING_MARK.test(character);
+    const isMatch = extendsPrevious
+      ? marks[index - 1] === 1
+      : foldedMarks.subarray(foldedIndex, foldedOffset).includes(1);
+    marks.fill(Number(isMatch), index, offset);
+  }
+  marks.set(foldedMarks.subarray(foldedOffset), offset);
+  return marks;
+}
+
 /** Splits `text` into alternating segments that do and do not match one of `foldedTerms`. */
 export function highlightTerms(text: string, foldedTerms: string[]): TextSegment[] {
-  const marks = markMatches(foldText(text), foldedTerms);
-  if (!marks.includes(1)) return text === '' ? [] : [{ text, isMatch: false }];
-
-  // Folding changes lengths ("ß" becomes "ss"), so offsets are mapped back cluster by cluster.
-  const isAscii = isAsciiText(text);
+  const marks = unfoldMarks(text, markMatches(foldText(text), foldedTerms));
   const segments: TextSegment[] = [];
-  let foldedOffset = 0;
-  for (const cluster of isAscii ? text : (text.match(CHARACTER_CLUSTER) ?? [])) {
-    const foldedEnd = foldedOffset + (isAscii ? 1 : foldText(cluster).length);
-    let isMatch = false;
-    for (; foldedOffset < foldedEnd; foldedOffset++) isMatch ||= marks[foldedOffset] === 1;
-
-    const lastSegment = segments.at(-1);
-    if (lastSegment?.isMatch === isMatch) lastSegment.text += cluster;
-    else segments.push({ text: cluster, isMatch });
+  let start = 0;
+  while (start < text.length) {
+    const isMatch = marks[start] === 1;
+    const changeIndex = marks.indexOf(isMatch ? 0 : 1, start);
+    const end = changeIndex === -1 ? text.length : changeIndex;
+    segments.push({ text: text.slice(start, end), isMatch });
+    start = end;
   }
   return segments;
 }

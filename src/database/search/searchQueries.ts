@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isLive } from '../conditions';
 import type { QueryExecutor } from '../database';
 import { boxes, labelReferences, locations, spaces } from '../schema';
@@ -24,7 +24,12 @@ function buildTermCondition(executor: QueryExecutor, spellings: string[]) {
     .select({ id: labelReferences.id })
     .from(labelReferences)
     .where(
-      and(buildContainsCondition(labelReferences.searchText, spellings), isLive(labelReferences)),
+      // The first condition selects the partial index that holds only text labels.
+      and(
+        sql`${labelReferences.searchText} <> ''`,
+        buildContainsCondition(labelReferences.searchText, spellings),
+        isLive(labelReferences),
+      ),
     );
   return or(
     buildContainsCondition(boxes.searchText, spellings),
@@ -60,29 +65,20 @@ function buildNameScore(termSpellings: string[][]): SQL {
   return sql.join(termScores, sql` + `);
 }
 
-/** Returns one page of matching box ids: name matches first, then in natural order. */
+/** Counts the matches and ranks one page of them in a single scan: name matches come first. */
 export async function selectMatchingBoxIds(
   executor: QueryExecutor,
   criteria: SearchCriteria,
   { offset, limit }: { offset: number; limit: number },
-): Promise<string[]> {
-  const rows = await executor
-    .select({ id: boxes.id })
-    .from(boxes)
-    .where(buildSearchCondition(executor, criteria))
-    .orderBy(desc(buildNameScore(criteria.termSpellings)), boxes.sortKey, boxes.id)
-    .limit(limit)
-    .offset(offset);
-  return rows.map((row) => row.id);
-}
-
-export async function countMatchingBoxes(
-  executor: QueryExecutor,
-  criteria: SearchCriteria,
-): Promise<number> {
-  const [{ boxCount }] = await executor
-    .select({ boxCount: count() })
-    .from(boxes)
-    .where(buildSearchCondition(executor, criteria));
-  return boxCount;
+): Promise<{ boxIds: string[]; totalCount: number }> {
+  const [totalCount, boxIdsJson] = await executor.get<[number, string]>(sql`
+    with matches as materialized (
+      select id, sort_key, ${buildNameScore(criteria.termSpellings)} as name_score
+      from ${boxes} where ${buildSearchCondition(executor, criteria)}
+    )
+    select (select count(*) from matches), json_group_array(id)
+    from (
+      select id from matches order by name_score desc, sort_key, id limit ${limit} offset ${offset}
+    )`);
+  return { totalCount, boxIds: JSON.parse(boxIdsJson) };
 }
