@@ -15,8 +15,7 @@ export function createSyncHandlers(dependencies: AppDependencies) {
   return {
     pushRecords: async (request: Request, response: Response<PushResponse>) => {
       const envelope = parseInput(pushEnvelopeSchema, request.body);
-      const results = await applyPush(dependencies, response.locals.session.account, envelope);
-      response.json({ results, serverTime: dependencies.getCurrentTime() });
+      response.json(await applyPush(dependencies, response.locals.session.account, envelope));
     },
 
     pullRecords: async (request: Request, response: Response<PullResponse>) => {
