@@ -1,4 +1,5 @@
 import type { RejectionCode, SyncRecord } from '../../src/api/apiTypes';
+import { MAX_NAME_LENGTH } from '../../src/config/limits';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 /** In Unicode mode, the surrogate range matches only lone surrogates. */
@@ -22,10 +23,14 @@ export function getMediaId(record: SyncRecord): string | null {
   return record.type === 'photo' ? record.id : null;
 }
 
+/** Checks a subset of the server's schema: storable characters and the length of a name. */
+function isValidField([fieldName, value]: [string, unknown]): boolean {
+  if (typeof value !== 'string') return true;
+  if (fieldName === 'name' && [...value].length > MAX_NAME_LENGTH) return false;
+  return !UNSTORABLE_CHARACTER.test(value);
+}
+
 export function findRejectionCode(record: SyncRecord, currentTime: number): RejectionCode | null {
-  const fieldValues = Object.values(record.fields ?? {});
-  if (fieldValues.some((value) => UNSTORABLE_CHARACTER.test(String(value)))) {
-    return 'invalid_record';
-  }
+  if (!Object.entries(record.fields ?? {}).every(isValidField)) return 'invalid_record';
   return record.updatedAt > currentTime + MAX_CLOCK_SKEW_MS ? 'updated_at_in_future' : null;
 }

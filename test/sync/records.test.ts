@@ -1,0 +1,131 @@
+import { deleteBoxes } from '../../src/database/boxDeletion';
+import { insertBoxes } from '../../src/database/boxRepository';
+import { runEditTransaction } from '../../src/database/editTransaction';
+import { addMissingQrLabels, listLabels } from '../../src/database/labelRepository';
+import { boxes } from '../../src/database/schema';
+import { buildBoxInput, seedBox } from '../factories';
+import { editBox, listBoxNames, listPushedTypes, readBox } from './support/deviceActions';
+import { createDevicesWithImages, createSyncedDevices } from './support/scenarios';
+import { createEnabledDevice, runCycles } from './support/testDevice';
+import { PUSH, runBeforeRequest, runBeforeResponse } from './support/testTransport';
+
+describe('pull', () => {
+  it('stores an edit from the other device', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
+    await editBox(phone, boxId, { shelf: 'Floor' });
+
+    await runCycles(phone, tablet);
+
+    expect(await readBox(tablet, boxId)).toEqual(await readBox(phone, boxId));
+  });
+
+  it('erases the content of a box that the other device deleted', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
+    await deleteBoxes(phone, [boxId]);
+
+    await runCycles(phone, tablet);
+
+    const rows = await tablet.database.runQuery((executor) => executor.select().from(boxes));
+    expect(rows).toMatchObject([{ deleted: true, name: '', description: '', searchText: '' }]);
+  });
+
+  it('reports changed records only when a page changes them', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
+    tablet.events.recordsChangedCount = 0;
+    await editBox(phone, boxId, { shelf: 'Floor' });
+
+    await runCycles(tablet, phone, tablet, tablet);
+
+    expect(tablet.events.recordsChangedCount).toBe(1);
+    expect(phone.events.recordsChangedCount).toBe(0);
+  });
+
+  it('is the only request of an idle cycle', async () => {
+    const { phone } = await createSyncedDevices();
+
+    await runCycles(phone);
+
+    expect(phone.transport.routes).toEqual(['GET /sync/pull']);
+  });
+});
+
+describe('push', () => {
+  it('sends one record for one edit', async () => {
+    const { phone, boxId } = await createDevicesWithImages();
+    await editBox(phone, boxId, { shelf: 'Floor' });
+
+    await runCycles(phone);
+
+    expect(listPushedTypes(phone)).toEqual([['box']]);
+  });
+
+  it('sends a box with its parents and children after two failed conditional pushes', async () => {
+    const { phone, tablet, boxId } = await createDevicesWithImages();
+    const pushFromTablet = runBeforeRequest(() => seedBox(tablet).then(() => runCycles(tablet)));
+    phone.transport.interceptOnce(PUSH, pushFromTablet);
+    phone.transport.interceptOnce(PUSH, pushFromTablet);
+    await editBox(phone, boxId, { shelf: 'Floor' });
+
+    expect(await phone.engine.runCycle()).toBe('complete');
+
+    const fullGroup = ['space', 'location', 'box', 'photo', 'labelReference'];
+    expect(listPushedTypes(phone)).toEqual([['box'], ['box'], fullGroup]);
+  });
+
+  it('keeps an edit that is made during a push', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
+    await editBox(phone, boxId, { shelf: 'First' });
+    const editAgain = () => editBox(phone, boxId, { shelf: 'Second' });
+    phone.transport.interceptOnce(PUSH, runBeforeResponse(editAgain));
+
+    await runCycles(phone, tablet);
+
+    expect(await readBox(tablet, boxId)).toMatchObject({ shelf: 'Second' });
+  });
+
+  it('counts an edit that is made during a push as waiting', async () => {
+    const { phone, boxId } = await createSyncedDevices();
+    await editBox(phone, boxId, { shelf: 'First' });
+    const editAndDisconnect = async () => {
+      await editBox(phone, boxId, { shelf: 'Second' });
+      phone.transport.isOffline = true;
+    };
+    phone.transport.interceptOnce(PUSH, runBeforeResponse(editAndDisconnect));
+
+    await runCycles(phone);
+
+    expect(await phone.engine.getState()).toMatchObject({ pendingChangeCount: 1 });
+  });
+
+  it('splits a long queue into batches without separating a box from its label', async () => {
+    const { cloud, phone, boxId } = await createSyncedDevices();
+    const { locationId } = await readBox(phone, boxId);
+    const boxIds = await runEditTransaction(phone, (transaction) =>
+      insertBoxes(transaction, Array(600).fill(buildBoxInput({ locationId }))),
+    );
+    await addMissingQrLabels(phone, boxIds);
+    const newDevice = await createEnabledDevice(cloud);
+
+    await runCycles(phone, newDevice);
+
+    expect(listPushedTypes(phone).flat()).toHaveLength(1200);
+    expect(await listLabels(newDevice)).toHaveLength(600);
+  });
+
+  it('keeps a rejected record queued and sends the others', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
+    const { locationId } = await readBox(phone, boxId);
+    await seedBox(phone, { name: 'Valid' });
+    await runEditTransaction(phone, (transaction) =>
+      insertBoxes(transaction, [buildBoxInput({ locationId, name: 'Too long'.repeat(10) })]),
+    );
+
+    await runCycles(phone, tablet);
+
+    expect(await listBoxNames(tablet)).toEqual(['Camping gear', 'Valid']);
+    expect(await phone.engine.getState()).toMatchObject({
+      lastError: 'rejected',
+      pendingChangeCount: 1,
+    });
+  });
+});
