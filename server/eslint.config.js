@@ -40,7 +40,12 @@ export default defineConfig(
   {
     files: ['test/**/*.ts'],
     extends: [vitest.configs.recommended],
-    rules: { 'vitest/expect-expect': ['error', { assertFunctionNames: ['expect*', '**.expect'] }] },
+    settings: { vitest: { vitestImports: [/fixtures\.js$/] } },
+    rules: {
+      // A Vitest fixture must destructure its context, even when it uses none of it.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'vitest/expect-expect': ['error', { assertFunctionNames: ['expect*', '**.expect'] }],
+    },
   },
   { rules: { 'max-lines': ['error', 300], eqeqeq: 'error' } },
 );

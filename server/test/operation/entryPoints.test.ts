@@ -1,0 +1,114 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { describe, expect, onTestFinished } from 'vitest';
+
+import { createDatabaseIfAbsent, dropDatabase } from '../../dev/databaseAdministration.js';
+import { createApiClient, createFakeProof, expectError } from '../support/apiClient.js';
+import { createAppStoreSigner, TRANSACTION } from '../support/appStoreSigner.js';
+import { test } from '../support/fixtures.js';
+import { uploadBoxWithPhoto } from '../support/records.js';
+import {
+  createTemporaryDirectory,
+  generateDatabaseUrl,
+  LOOPBACK_ADDRESS,
+} from '../support/resources.js';
+import {
+  PRODUCTION_ENVIRONMENT,
+  spawnDevServer,
+  spawnEntryPoint,
+} from '../support/serverProcess.js';
+import { startSmtpListener } from '../support/smtpListener.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
+
+function reserveDatabaseUrl() {
+  const databaseUrl = generateDatabaseUrl();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+describe('production entry', () => {
+  test('signs in by SMTP, accepts only a current signed proof, and syncs', async ({
+    databaseUrl,
+    mediaDirectory,
+  }) => {
+    const smtp = await startSmtpListener();
+    const signer = await createAppStoreSigner();
+    const certificatePath = join(await createTemporaryDirectory(), 'root.cer');
+    await writeFile(certificatePath, Buffer.from(signer.rootCertificate.rawData));
+    const createProof = async (fields) => ({
+      store: 'appStore',
+      productId: TRANSACTION.productId,
+      token: await signer.signTransaction(fields),
+    });
+
+    const port = await spawnEntryPoint('src/index.ts', {
+      ...PRODUCTION_ENVIRONMENT,
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      SMTP_URL: smtp.url,
+      APP_STORE_ROOT_CERTIFICATE: certificatePath,
+    }).waitForOutput(/"port":(\d+),/);
+    const device = await createApiClient(
+      `http://${LOOPBACK_ADDRESS}:${port}`,
+      smtp.readSignInCode,
+    ).signIn();
+
+    expectError(await device.claimEntitlement(createFakeProof()), 422, 'invalid_proof');
+    expectError(
+      await device.claimEntitlement(await createProof({ expiresDate: 1 })),
+      422,
+      'invalid_proof',
+    );
+    await device.claimEntitlement(await createProof()).expect(200);
+    const { photo, bytes } = await uploadBoxWithPhoto(device);
+    await device.downloadMedia(photo.id).expect(200, bytes);
+  });
+
+  test('exits with the names of the missing settings', async () => {
+    expect(await spawnEntryPoint('src/index.ts', {}).result).toEqual({
+      exitCode: 1,
+      output: expect.stringMatching(/^Invalid configuration.*\n {2}DATABASE_URL: Required/),
+    });
+  });
+});
+
+describe('dev entry', () => {
+  test('creates its database and allows only the origin of the preview', async ({
+    mediaDirectory,
+  }) => {
+    const server = await spawnDevServer(reserveDatabaseUrl(), mediaDirectory);
+    const getAllowedOrigin = async (origin) => {
+      const response = await server.http.get('/health').set('Origin', origin).expect(200);
+      return response.headers['access-control-allow-origin'];
+    };
+
+    expect(await getAllowedOrigin('http://localhost:8081')).toBe('http://localhost:8081');
+    expect(await getAllowedOrigin('http://localhost.example.com')).toBeUndefined();
+  });
+
+  test('prints one line and lets the app continue without PostgreSQL', async ({ databaseUrl }) => {
+    const proxy = await startTcpProxy(databaseUrl);
+    proxy.startOutage();
+
+    const { result } = spawnEntryPoint('../scripts/startDevServer.mjs', {
+      DATABASE_URL: proxy.url,
+    });
+
+    expect(await result).toEqual({
+      exitCode: 0,
+      output: expect.stringMatching(/^Sync server not started: start PostgreSQL.*\n$/),
+    });
+  });
+});
+
+test('migrates an empty database once when instances start together', async ({ startInstance }) => {
+  const environment = { DATABASE_URL: reserveDatabaseUrl() };
+  await createDatabaseIfAbsent(environment.DATABASE_URL);
+
+  const servers = await Promise.all(
+    Array.from({ length: 3 }, () => startInstance({ environment })),
+  );
+
+  for (const server of servers) await (await server.signIn()).http.get('/account').expect(200);
+});
