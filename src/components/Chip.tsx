@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET_SIZE, radii } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function Chip({ label, onPress, icon, count, isSelected }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const color = isSelected ? 'accentText' : 'text';
   return (
@@ -33,8 +35,8 @@ export function Chip({ label, onPress, icon, count, isSelected }: Props) {
           {label}
         </AppText>
         {count !== undefined && (
-          <AppText variant="mono" color={isSelected ? color : 'textMuted'}>
-            {count}
+          <AppText variant="mono" color={isSelected ? color : 'textMuted'} style={styles.count}>
+            {t('common.number', { value: count })}
           </AppText>
         )}
       </View>
@@ -61,5 +63,6 @@ function createStyles({ colors, tints }: Theme) {
     },
     selected: tints.accent,
     label: { flexShrink: 1 },
+    count: { flexShrink: 0 },
   });
 }

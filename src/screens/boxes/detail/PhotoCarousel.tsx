@@ -58,7 +58,7 @@ function StatusBarScrim() {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="scrim" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0.6} />
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0.45} />
             <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
           </LinearGradient>
         </Defs>

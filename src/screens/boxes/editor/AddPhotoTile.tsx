@@ -9,20 +9,14 @@ import { useStyles } from '../../../theme/ThemeProvider';
 interface Props {
   icon: IconName;
   label: string;
-  size: number;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-export function AddPhotoTile({ icon, label, size, isDisabled, onPress }: Props) {
+export function AddPhotoTile({ icon, label, isDisabled, onPress }: Props) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.tile, { minWidth: size, minHeight: size }]}
-    >
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={24} color="accentText" />
       <AppText variant="mono" color="accentText">
         {label}
@@ -34,6 +28,8 @@ export function AddPhotoTile({ icon, label, size, isDisabled, onPress }: Props) 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     tile: {
+      flex: 1,
+      paddingVertical: 10,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 3,

@@ -14,8 +14,14 @@ import type { DraftTarget } from './draftStorage';
 import { PhotoTile } from './PhotoTile';
 import { usePhotoPicking } from './usePhotoPicking';
 
-const COLUMN_COUNT = 4;
+const MIN_COLUMN_COUNT = 4;
 const MAX_TILE_SIZE = 104;
+
+function computeTileSize(windowWidth: number, photoCount: number): number {
+  const columnCount = photoCount > MIN_COLUMN_COUNT ? MAX_PHOTO_COUNT : MIN_COLUMN_COUNT;
+  const totalTileWidth = windowWidth - 2 * spacing.screen - (columnCount - 1) * spacing.list;
+  return Math.min(Math.floor(totalTileWidth / columnCount), MAX_TILE_SIZE);
+}
 
 interface Props {
   form: UseFormReturn<BoxInput>;
@@ -30,9 +36,7 @@ export function PhotosField({ form, target, unreadableUri }: Props) {
     form,
     target,
   );
-  const totalTileWidth =
-    useWindowDimensions().width - 2 * spacing.screen - (COLUMN_COUNT - 1) * spacing.list;
-  const tileSize = Math.min(Math.floor(totalTileWidth / COLUMN_COUNT), MAX_TILE_SIZE);
+  const tileSize = computeTileSize(useWindowDimensions().width, photos.length);
 
   return (
     <Section title={t('boxes.photos.title')} detail={`${photos.length} / ${MAX_PHOTO_COUNT}`}>
@@ -47,22 +51,22 @@ export function PhotosField({ form, target, unreadableUri }: Props) {
             onRemove={() => setPhotos(photos.filter((other) => other !== photo))}
           />
         ))}
-        <AddPhotoTile
-          icon="camera-outline"
-          label={t('boxes.photos.camera')}
-          size={tileSize}
-          isDisabled={isFull}
-          onPress={() => addPhotos('camera')}
-        />
-        {!isLibraryDenied && (
+        <View style={[styles.addTiles, { minWidth: 2 * tileSize + spacing.list }]}>
           <AddPhotoTile
-            icon="images-outline"
-            label={t('boxes.photos.library')}
-            size={tileSize}
+            icon="camera-outline"
+            label={t('boxes.photos.camera')}
             isDisabled={isFull}
-            onPress={() => addPhotos('library')}
+            onPress={() => addPhotos('camera')}
           />
-        )}
+          {!isLibraryDenied && (
+            <AddPhotoTile
+              icon="images-outline"
+              label={t('boxes.photos.library')}
+              isDisabled={isFull}
+              onPress={() => addPhotos('library')}
+            />
+          )}
+        </View>
       </View>
       {isFull && (
         <AppText variant="bodySmall" color="textMuted">
@@ -85,5 +89,6 @@ export function PhotosField({ form, target, unreadableUri }: Props) {
 }
 
 const styles = StyleSheet.create({
+  addTiles: { flexGrow: 1, flexDirection: 'row', gap: spacing.list },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.list },
 });

@@ -20,7 +20,7 @@ export function LocationHeading({ location, onOptionsPress }: Props) {
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.name}>
             {location.name}
           </AppText>
-          <AppText variant="mono" color="textMuted">
+          <AppText variant="mono" color="textMuted" style={styles.count}>
             {t('common.boxCount', { count: location.boxCount })}
           </AppText>
         </View>
@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     marginBottom: 4,
     marginRight: -10,
   },
-  text: { flex: 1, paddingRight: 10 },
+  text: { flex: 1, paddingVertical: 6, paddingRight: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 });
