@@ -1,0 +1,132 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeBilling } from '../../fakes/billing';
+import { renderApp } from '../../renderApp';
+
+async function openPaywall(billingOptions = {}) {
+  const billing = createFakeBilling(billingOptions);
+  const { user } = await renderApp({ services: { billing } });
+  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/Get Whichbox Pro/);
+  await screen.findByText('Do more with Pro');
+  return { user, billing, pressButton };
+}
+
+describe('plans', () => {
+  it('lists the three plans at the store’s prices', async () => {
+    await openPaywall();
+
+    expect(await screen.findByRole('radio', { name: /Annual/ })).toHaveTextContent(/\$14\.99/);
+    expect(screen.getByRole('radio', { name: /Monthly/ })).toHaveTextContent(/\$2\.49/);
+    expect(screen.getByRole('radio', { name: /Lifetime/ })).toHaveTextContent(/\$39\.99/);
+  });
+
+  it('shows the trial badge on Annual only', async () => {
+    await openPaywall();
+
+    expect(await screen.findByRole('radio', { name: /3-day free trial/ })).toHaveTextContent(
+      /Annual/,
+    );
+  });
+
+  it('does not mention a trial to an ineligible account', async () => {
+    await openPaywall({ scenario: 'trialUsed' });
+
+    await screen.findByText(/^\$14\.99 a year/);
+    expect(screen.queryByText(/free trial|Free for/)).toBeNull();
+  });
+
+  it('shows the renewal terms of the selected plan', async () => {
+    const { user } = await openPaywall();
+
+    await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
+
+    expect(screen.getByText(/^\$2\.49 a month, renewing automatically/)).toBeOnTheScreen();
+  });
+
+  it('disables Buy while the prices load', async () => {
+    await openPaywall({ behavior: 'unresponsive' });
+
+    expect(screen.getByRole('button', { name: 'Buy Annual' })).toBeDisabled();
+  });
+
+  it('loads the prices on Retry after the store was unavailable', async () => {
+    const { billing, pressButton } = await openPaywall({ behavior: 'offline' });
+    await screen.findByText('The store is unavailable');
+    billing.setBehavior('succeed');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('$14.99')).toBeOnTheScreen();
+  });
+});
+
+describe('Buy', () => {
+  it('activates the selected plan', async () => {
+    const { user, pressButton } = await openPaywall();
+    await user.press(await screen.findByRole('radio', { name: /Lifetime/ }));
+
+    await pressButton('Buy Lifetime');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Lifetime · nothing to renew')).toBeOnTheScreen();
+  });
+
+  it('shows no error for a cancelled purchase', async () => {
+    const { pressButton } = await openPaywall({ behavior: 'cancel' });
+
+    await pressButton('Buy Annual');
+
+    expect(screen.getByRole('button', { name: 'Buy Annual' })).toBeEnabled();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('activates Pro once the store confirms a pending purchase', async () => {
+    const { billing, pressButton } = await openPaywall({ behavior: 'pending' });
+    await pressButton('Buy Annual');
+    await screen.findByText(/waiting for approval or payment/);
+
+    await act(async () => billing.setScenario('annual'));
+
+    expect(await screen.findByText('Welcome to Pro')).toBeOnTheScreen();
+  });
+
+  it('shows an error and stays free when the store declines', async () => {
+    const { pressButton } = await openPaywall({ behavior: 'decline' });
+
+    await pressButton('Buy Annual');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/The purchase didn’t go through/);
+
+    await pressButton('Close');
+    expect(await screen.findByText('Get Whichbox Pro')).toBeOnTheScreen();
+  });
+});
+
+describe('Restore', () => {
+  it('activates a purchase made on another device', async () => {
+    const { pressButton } = await openPaywall({ scenario: 'restorable' });
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText('Welcome to Pro')).toBeOnTheScreen();
+  });
+
+  it('reports that there is nothing to restore', async () => {
+    const { pressButton } = await openPaywall();
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/Nothing to restore/)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Privacy', 'Google ML Kit'],
+  ['Terms', 'Renewing and cancelling'],
+])('opens %s', async (linkName, expectedHeading) => {
+  const { user } = await openPaywall();
+
+  await user.press(screen.getByRole('link', { name: linkName }));
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
