@@ -13,7 +13,7 @@ export function createBrowserPrinter(): Printer {
         .parseFromString(html, 'text/html')
         .querySelectorAll('section > svg');
       const images: PageImage[] = [];
-      for (const page of pages) images.push(await rasterizePage(page, pageSize));
+      for (const page of Array.from(pages)) images.push(await rasterizePage(page, pageSize));
       return URL.createObjectURL(encodeImagePdf(images, pageSize));
     },
 

@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+import { openShowLabel } from '../scanning/actions';
+import { setDevOptions } from '../support/app';
+import { pressButton, pressButtons } from '../support/controls';
+import type { ScreenState } from './catalogue';
+
+const FEW_BOXES = { sample: 'free', entitlement: 'lifetime' } as const;
+const HOME = { sample: 'home', entitlement: 'lifetime' } as const;
+
+async function openSpaceLabels(page: Page, sheetName?: string) {
+  await pressButtons(page, /switch Space/, 'Print labels');
+  await page.getByText('Start at').waitFor();
+  if (!sheetName) return;
+  await pressButton(page, /^Paper,/);
+  await page.getByRole('radio', { name: sheetName }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function openWithStorageFault(page: Page, storage: 'unresponsive' | 'unreadable') {
+  await pressButton(page, 'Options for Garage');
+  await setDevOptions(page, { storage });
+  await pressButton(page, 'Print labels');
+  await page.getByRole('heading', { name: 'Print labels' }).waitFor();
+}
+
+export const states: ScreenState[] = [
+  { name: 'plain-paper', parameters: FEW_BOXES, reach: ({ page }) => openSpaceLabels(page) },
+  {
+    name: 'sheet-picker',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openSpaceLabels(page);
+      await pressButton(page, /^Paper,/);
+      await page.getByText('Avery 5160').waitFor();
+    },
+  },
+  {
+    name: 'part-used-sheet',
+    parameters: HOME,
+    async reach({ page }) {
+      await openSpaceLabels(page, 'Avery 5160');
+      await page.getByRole('radio', { name: 'Row 2, column 2' }).click();
+    },
+  },
+  {
+    name: 'longest',
+    parameters: { sample: 'longest', entitlement: 'lifetime' },
+    reach: ({ page }) => openSpaceLabels(page, 'Avery 5163'),
+  },
+  {
+    name: 'single-label',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openShowLabel(page, 'Camping gear');
+      await pressButton(page, 'Use a sticker sheet');
+      await page.getByText('cut between the crosses').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'progress',
+    parameters: HOME,
+    async reach({ page }) {
+      await openSpaceLabels(page);
+      // The browser's PDF writer decodes each page as an image, so this keeps the job pending.
+      await page.evaluate(() => {
+        HTMLImageElement.prototype.decode = () => new Promise(() => {});
+      });
+      await pressButton(page, 'Export PDF');
+      await page.getByText('Preparing page').waitFor();
+    },
+  },
+  {
+    name: 'export-error',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openSpaceLabels(page);
+      await setDevOptions(page, { storage: 'full' });
+      await pressButton(page, 'Export PDF');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'loading',
+    parameters: FEW_BOXES,
+    reach: ({ page }) => openWithStorageFault(page, 'unresponsive'),
+  },
+  {
+    name: 'read-error',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openWithStorageFault(page, 'unreadable');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
+    name: 'label-actions',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openShowLabel(page, 'Christmas lights');
+      await page.getByText('Use a sticker sheet').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'label-actions-error',
+    parameters: FEW_BOXES,
+    async reach({ page }) {
+      await openShowLabel(page, 'Christmas lights');
+      await setDevOptions(page, { storage: 'full' });
+      await pressButton(page, 'Export PNG');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+];
