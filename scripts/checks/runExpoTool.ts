@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.join(import.meta.dirname, '../..');
+export const PROJECT_ROOT = path.join(__dirname, '../..');
 
 /** Runs a binary of node_modules in `workingDirectory` and returns its standard output. */
 export function runExpoTool(toolName: string, args: string[], workingDirectory = PROJECT_ROOT) {

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
-import { PROJECT_ROOT, runExpoTool } from './runExpoTool.mjs';
+import { PROJECT_ROOT, runExpoTool } from './runExpoTool';
 
 const PLATFORMS = ['ios', 'android'];
 const PROJECT_DIRECTORIES = { production: '.', dev: 'dev' };
@@ -19,13 +19,13 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'whichbox-bundles-'));
 function exportBundles(entry: Entry) {
   // The Hermes compiler has no Linux Arm build.
   const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
-  runExpoTool('expo', [
+  const args = [
     'export',
-    PROJECT_DIRECTORIES[entry],
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...['--source-maps', '--output-dir', path.join(outputDirectory, entry)],
     ...(canCompileBytecode ? [] : ['--no-bytecode']),
-  ]);
+  ];
+  runExpoTool('expo', args, path.join(PROJECT_ROOT, PROJECT_DIRECTORIES[entry]));
 }
 
 /** Returns the bundled modules' paths, each from the project root with a leading slash. */

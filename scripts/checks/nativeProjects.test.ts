@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
 import { MEDIA_DIRECTORY_NAME } from '../../src/config/app';
-import { PROJECT_ROOT, runExpoTool } from './runExpoTool.mjs';
+import { PROJECT_ROOT, runExpoTool } from './runExpoTool';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
