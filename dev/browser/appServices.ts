@@ -4,7 +4,6 @@ import type { AppServices } from '../../src/services/appServices';
 import { createDeviceNetwork } from '../../src/services/device/network';
 import { createDevicePhotoPicker } from '../../src/services/device/photoPicker';
 import { createDeviceQrCodeReader } from '../../src/services/device/qrCodeReader';
-import { openDeviceSqlConnection } from '../../src/services/device/sqlConnection';
 import { createBrowserCamera } from './camera';
 import { createBrowserFileSharer } from './fileSharer';
 import { createBrowserFileStorage } from './fileStorage';
@@ -12,6 +11,7 @@ import { createBrowserFrameExtractor } from './frameExtractor';
 import { createBrowserImageEncoder } from './imageEncoder';
 import { createBrowserLinking } from './linking';
 import { createBrowserPrinter } from './printer';
+import { openBrowserSqlConnection } from './sqlConnection';
 import { polyfillTextInputState } from './textInputState';
 import { createBrowserTextRecognizer } from './textRecognizer';
 import { createBrowserTokenStorage } from './tokenStorage';
@@ -23,7 +23,7 @@ export async function createBrowserServices(
 ): Promise<Omit<AppServices, 'billing'>> {
   polyfillTextInputState();
   return {
-    openSqlConnection: openDeviceSqlConnection,
+    openSqlConnection: openBrowserSqlConnection,
     settingsStorage: AsyncStorage,
     tokenStorage: createBrowserTokenStorage(),
     fileStorage: await createBrowserFileStorage(),
