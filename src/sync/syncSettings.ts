@@ -1,5 +1,5 @@
 import { resetUploadStates } from './media/mediaQueries';
-import { flagAllRecords } from './records/syncTransaction';
+import { flagCleanRecords } from './records/flagCleanRecords';
 import { runAuthenticated } from './session';
 import { readStoredState, writeStoredState } from './storedState';
 import type { SyncContext, SyncStopReason } from './syncTypes';
@@ -22,7 +22,7 @@ export async function enableSync(
   if (isOtherAccount && !isAccountChangeConfirmed) return 'confirmationRequired';
 
   if (syncEpoch !== state.syncEpoch) {
-    await flagAllRecords(context, 'dirty');
+    await flagCleanRecords(context, 'dirty');
     await context.database.runQuery(resetUploadStates);
     await writeStoredState(context, {
       ownerUserId: userId,

@@ -13,6 +13,7 @@ const INSTANCE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@l
 
 export interface ServerProcess {
   url: string;
+  databaseUrl: string;
   /** Resolves to the oldest code for `email` that no earlier call has returned. */
   readSignInCode(email: string): Promise<string>;
   /** Also deletes the server's database and media. */
@@ -76,6 +77,7 @@ export async function startServerProcess(): Promise<ServerProcess> {
   });
   return {
     url: `http://${HOST}:${port}`,
+    databaseUrl: getDatabaseUrl(databaseName),
     readSignInCode: (email) => readLine(`Sign-in code for ${email}: `),
     stop,
   };

@@ -44,6 +44,7 @@ export async function saveBaseVersions(
       set: buildExcludedColumns(boxBaseVersions),
     });
   await executor.delete(unacknowledgedChanges).where(isOneOf(unacknowledgedChanges.boxId, boxIds));
+  if (deletedIds.length === 0) return;
   await executor.delete(boxBaseVersions).where(isOneOf(boxBaseVersions.boxId, deletedIds));
   await executor.delete(boxConflicts).where(isOneOf(boxConflicts.boxId, deletedIds));
 }

@@ -1,11 +1,8 @@
 import { hasErrorCode } from '../../api/apiError';
 import type { PullResponse } from '../../api/apiTypes';
+import { flagCleanRecords } from '../records/flagCleanRecords';
 import { mergeServerRecords } from '../records/mergeServerRecords';
-import {
-  flagAllRecords,
-  runSyncTransaction,
-  type SyncTransaction,
-} from '../records/syncTransaction';
+import { runSyncTransaction, type SyncTransaction } from '../records/syncTransaction';
 import {
   readStoredState,
   selectStoredState,
@@ -18,7 +15,7 @@ import { deleteOrphanedDependents, resolveUnseenRecords } from './pullCleanup';
 async function fetchNextPage(context: CycleContext): Promise<PullResponse> {
   const { cursor, purgedThrough } = await readStoredState(context);
   if (cursor === 0) {
-    await flagAllRecords(context, 'unseen');
+    await flagCleanRecords(context, 'unseen');
     await writeStoredState(context, { fullPullStatus: 'running' });
   }
   try {

@@ -91,6 +91,7 @@ export async function deleteOrphanedDependents({
       .from(labelReferences)
       .where(hasNoBox(labelReferences.id)),
   );
+  if (rows.length === 0) return;
   const boxIds = rows.map((row) => row.boxId);
   deleteMediaAfterCommit(await deleteBoxDependents(executor, boxIds));
 }

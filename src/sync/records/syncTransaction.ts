@@ -1,7 +1,5 @@
-import { eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database';
 import type { SyncContext } from '../syncTypes';
-import { RECORD_TABLES } from './recordTables';
 
 export interface SyncTransaction {
   executor: QueryExecutor;
@@ -29,22 +27,4 @@ export async function runSyncTransaction<Result>(
   if (hasChanges) context.onRecordsChanged?.();
   await context.mediaStore.deleteImages(removedMediaIds.flat());
   return result;
-}
-
-/**
- * Sets `flag` on every record, releasing the database lock between tables. The caller stores the
- * state that depends on the flags afterwards, so an interrupted run is repeated.
- */
-export async function flagAllRecords(
-  { database }: SyncContext,
-  flag: 'dirty' | 'unseen',
-): Promise<void> {
-  for (const table of Object.values(RECORD_TABLES)) {
-    await database.runQuery((executor) =>
-      executor
-        .update(table)
-        .set({ [flag]: true })
-        .where(eq(table[flag], false)),
-    );
-  }
 }
