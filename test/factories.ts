@@ -1,5 +1,5 @@
-import { createBox } from '../src/database/boxRepository';
 import { PRO_RECORD_LIMITS } from '../src/config/limits';
+import { createBox } from '../src/database/boxRepository';
 import type { BoxInput, LabelInput, LocationInput } from '../src/database/inputSchemas';
 import { saveLabel } from '../src/database/labelRepository';
 import { createLocation, listLocations } from '../src/database/locationRepository';

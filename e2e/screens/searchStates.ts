@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import { setDevOptions, type AppParameters } from '../support/app';
+import type { ScreenState } from './catalogue';
+
+const HOME: AppParameters = { sample: 'home', entitlement: 'lifetime' };
+const FREE_HOME: AppParameters = { sample: 'free' };
+
+async function searchFor(page: Page, query: string) {
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill(query);
+}
+
+function createQueryState(
+  name: string,
+  parameters: AppParameters,
+  query: string,
+  expectedText: string,
+): ScreenState {
+  return {
+    name,
+    parameters,
+    async reach({ page }) {
+      await searchFor(page, query);
+      await page.getByText(expectedText, { exact: true }).first().waitFor();
+    },
+  };
+}
+
+export const states: ScreenState[] = [
+  createQueryState('no-boxes', {}, '', 'Nothing to search yet'),
+  createQueryState('prompt', FREE_HOME, '', 'What are you looking for?'),
+  createQueryState('results', HOME, 'passport', 'Notes'),
+  createQueryState('similar', FREE_HOME, 'garage chargres', 'Similar matches'),
+  createQueryState('no-match', FREE_HOME, 'trombone', 'No boxes match'),
+  createQueryState('longest', { sample: 'longest' }, 'passport', 'Notes'),
+  createQueryState(
+    'too-long',
+    FREE_HOME,
+    'tent '.repeat(21),
+    'Search for 100 characters or fewer.',
+  ),
+  {
+    name: 'loading',
+    parameters: FREE_HOME,
+    async reach({ page }) {
+      await searchFor(page, '');
+      await setDevOptions(page, { storage: 'unresponsive' });
+      await searchFor(page, 'tent');
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    },
+  },
+  {
+    name: 'error',
+    parameters: FREE_HOME,
+    async reach({ page }) {
+      await searchFor(page, '');
+      await setDevOptions(page, { storage: 'unreadable' });
+      await searchFor(page, 'tent');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+];
