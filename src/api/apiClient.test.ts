@@ -1,4 +1,4 @@
-import { createApiClient, REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from './apiClient';
+import { createApiClient, MEDIA_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from './apiClient';
 
 function createClient(fetch, options = {}) {
   return createApiClient({ baseUrl: 'https://api.whichbox.test', fetch, ...options });
@@ -23,7 +23,7 @@ describe('timeouts', () => {
   const api = createClient(waitForAbort);
 
   it.each(Object.keys(api))('apply to %s', (method) =>
-    expectTimeout(api[method](), TRANSFER_TIMEOUT_MS),
+    expectTimeout(api[method](), MEDIA_TIMEOUT_MS),
   );
 
   it('apply to a response body that stalls', () => {

@@ -11,8 +11,8 @@ import type {
 import type { operations, paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
-/** For calls that carry a batch of records or an image. */
-export const TRANSFER_TIMEOUT_MS = 120_000;
+const BATCH_TIMEOUT_MS = 45_000;
+export const MEDIA_TIMEOUT_MS = 120_000;
 
 export interface ApiClientOptions {
   baseUrl: string;
@@ -92,7 +92,7 @@ export function createApiClient({ baseUrl, fetch, token, signal: callerSignal }:
       const params = { header: buildEpochHeader(syncEpoch), query };
       return sendRequest(
         (signal) => client.GET('/sync/pull', { params, signal }),
-        TRANSFER_TIMEOUT_MS,
+        BATCH_TIMEOUT_MS,
       ) as Promise<PullResponse>;
     },
 
@@ -100,7 +100,7 @@ export function createApiClient({ baseUrl, fetch, token, signal: callerSignal }:
       const params = { header: buildEpochHeader(syncEpoch) };
       return sendRequest(
         (signal) => client.POST('/sync/push', { params, body: body as never, signal }),
-        TRANSFER_TIMEOUT_MS,
+        BATCH_TIMEOUT_MS,
       ) as Promise<PushResponse>;
     },
 
@@ -114,7 +114,7 @@ export function createApiClient({ baseUrl, fetch, token, signal: callerSignal }:
       };
       return sendRequest(
         (signal) => client.PUT('/media/{photoId}', { ...options, signal }),
-        TRANSFER_TIMEOUT_MS,
+        MEDIA_TIMEOUT_MS,
       );
     },
 
@@ -122,7 +122,7 @@ export function createApiClient({ baseUrl, fetch, token, signal: callerSignal }:
       const params = { header: buildEpochHeader(syncEpoch), path: { photoId: mediaId } };
       const buffer = await sendRequest(
         (signal) => client.GET('/media/{photoId}', { params, parseAs: 'arrayBuffer', signal }),
-        TRANSFER_TIMEOUT_MS,
+        MEDIA_TIMEOUT_MS,
       );
       return new Uint8Array(buffer);
     },

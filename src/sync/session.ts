@@ -75,6 +75,7 @@ async function clearSession(context: SyncContext) {
 export async function signOut(context: SyncContext): Promise<void> {
   const token = await context.tokenStorage.getToken();
   await clearSession(context);
+  context.onStateChanged?.();
   if (!token) return;
   await createClient(context, { token })
     .revokeSession()

@@ -11,6 +11,7 @@ import {
   deleteCloudCopy,
   disableSync,
   enableSync,
+  isProStatusOutdated,
   type EnableSyncOptions,
   type EnableSyncResult,
 } from './syncSettings';
@@ -34,6 +35,7 @@ export interface SyncEngine {
   enableSync(options?: EnableSyncOptions): Promise<EnableSyncResult>;
   /** Also clears the stop reason. */
   disableSync(): Promise<void>;
+  /** Pauses sync with `proEnded`, or resumes it from there. */
   applyProStatus(isPro: boolean): Promise<void>;
   deleteCloudCopy(): Promise<void>;
 }
@@ -112,7 +114,11 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     deleteAccount: () => runBetweenCycles(() => deleteAccount(context)),
     enableSync: (options) => runBetweenCycles(() => enableSync(context, options)),
     disableSync: () => runBetweenCycles(() => disableSync(context)),
-    applyProStatus: (isPro) => runBetweenCycles(() => applyProStatus(context, isPro)),
+    async applyProStatus(isPro) {
+      // An unchanged status must not abort the running cycle.
+      if (!(await isProStatusOutdated(context, isPro))) return;
+      await runBetweenCycles(() => applyProStatus(context, isPro));
+    },
     deleteCloudCopy: () => runBetweenCycles(() => deleteCloudCopy(context)),
   };
 }

@@ -1,7 +1,7 @@
 import type { CycleResult } from './syncTypes';
 
-export const EDIT_DELAY_MS = 2_000;
-export const POLL_INTERVAL_MS = 30_000;
+const EDIT_DELAY_MS = 2_000;
+const POLL_INTERVAL_MS = 30_000;
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
 export interface SyncScheduler {
@@ -9,7 +9,7 @@ export interface SyncScheduler {
   start(): void;
   /** Schedules no more cycles. A running one finishes. */
   stop(): void;
-  /** Runs a cycle shortly, unless a retry is pending. */
+  /** Runs a cycle shortly after the last of a series of calls. */
   notifyEdit(): void;
   /** Resets the retry schedule and runs a cycle now. For a reconnect and "Sync now". */
   syncNow(): void;
@@ -23,52 +23,61 @@ function getNextDelayMs(result: CycleResult, failureCount: number): number {
 
 /** Decides when to call `runCycle`. A rejection counts as a failed cycle. */
 export function createSyncScheduler(runCycle: () => Promise<CycleResult>): SyncScheduler {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cycleTimer: ReturnType<typeof setTimeout> | undefined;
+  let editTimer: ReturnType<typeof setTimeout> | undefined;
   let isStarted = false;
   let isCycleRunning = false;
   let isRerunRequested = false;
-  let isEditScheduled = false;
   let failureCount = 0;
 
-  function scheduleCycle(delayMs: number) {
-    clearTimeout(timer);
-    if (isStarted) timer = setTimeout(startCycle, delayMs);
+  function cancelScheduledCycle() {
+    clearTimeout(cycleTimer);
+    cycleTimer = undefined;
   }
 
-  function finishCycle(result: CycleResult) {
-    isCycleRunning = false;
+  function scheduleNextCycle(result: CycleResult) {
+    // A failure between two retries, such as after an edit, does not lengthen the delay.
+    const isRetryPending = failureCount > 0 && cycleTimer !== undefined;
+    if (result === 'failed' && isRetryPending) return;
+
     failureCount = result === 'failed' ? failureCount + 1 : 0;
-    if (isRerunRequested) scheduleCycle(0);
-    else if (!isEditScheduled) scheduleCycle(getNextDelayMs(result, failureCount));
+    const delayMs = getNextDelayMs(result, failureCount);
+    cancelScheduledCycle();
+    cycleTimer = setTimeout(() => {
+      cycleTimer = undefined;
+      void startCycle();
+    }, delayMs);
   }
 
-  function startCycle() {
+  async function startCycle() {
     if (!isStarted) return;
-    clearTimeout(timer);
-    isEditScheduled = false;
     isRerunRequested = isCycleRunning;
     if (isCycleRunning) return;
+
     isCycleRunning = true;
-    runCycle().then(finishCycle, () => finishCycle('failed'));
+    const result = await runCycle().catch((): CycleResult => 'failed');
+    isCycleRunning = false;
+    if (isRerunRequested) void startCycle();
+    else if (isStarted) scheduleNextCycle(result);
   }
 
   return {
     start() {
       isStarted = true;
-      startCycle();
+      void startCycle();
     },
     stop() {
       isStarted = false;
-      clearTimeout(timer);
+      cancelScheduledCycle();
+      clearTimeout(editTimer);
     },
     notifyEdit() {
-      if (isEditScheduled || (failureCount > 0 && !isCycleRunning)) return;
-      isEditScheduled = true;
-      scheduleCycle(EDIT_DELAY_MS);
+      clearTimeout(editTimer);
+      if (isStarted) editTimer = setTimeout(startCycle, EDIT_DELAY_MS);
     },
     syncNow() {
       failureCount = 0;
-      startCycle();
+      void startCycle();
     },
   };
 }

@@ -45,16 +45,19 @@ export function disableSync(
   return writeStoredState(context, { enabled: false, stopReason, lastError: null });
 }
 
+export async function isProStatusOutdated(context: SyncContext, isPro: boolean): Promise<boolean> {
+  const { enabled, stopReason, userId } = await readStoredState(context);
+  return isPro ? stopReason === 'proEnded' : enabled && userId !== null;
+}
+
 /**
  * Pauses sync when Pro ends and resumes it when Pro returns. Resuming keeps the stored
  * `syncEpoch`, so a cloud copy that was deleted in the meantime is not uploaded again.
  */
 export async function applyProStatus(context: SyncContext, isPro: boolean): Promise<void> {
-  const { enabled, stopReason, userId } = await readStoredState(context);
-  if (!isPro && enabled && userId) await disableSync(context, 'proEnded');
-  if (isPro && stopReason === 'proEnded') {
-    await writeStoredState(context, { enabled: true, stopReason: null });
-  }
+  if (!(await isProStatusOutdated(context, isPro))) return;
+  if (isPro) await writeStoredState(context, { enabled: true, stopReason: null });
+  else await disableSync(context, 'proEnded');
 }
 
 /** Keeps the local records and the session. */

@@ -138,6 +138,17 @@ describe('a running cycle', () => {
     expect(phone.transport.routes).toEqual([PULL, PULL]);
   });
 
+  it('continues when the Pro status is reported unchanged', async () => {
+    const { phone } = await createSyncedDevices();
+
+    const [result] = await Promise.all([
+      phone.engine.runCycle(),
+      phone.engine.applyProStatus(true),
+    ]);
+
+    expect(result).toBe('complete');
+  });
+
   it('sends nothing more once sync is turned off', async () => {
     const { phone, boxId } = await createSyncedDevices();
     await editBox(phone, boxId, { shelf: 'Floor' });
