@@ -29,7 +29,7 @@ function createQueryState(
 export const states: ScreenState[] = [
   createQueryState('no-boxes', {}, '', 'Nothing to search yet'),
   createQueryState('prompt', FREE_HOME, '', 'What are you looking for?'),
-  createQueryState('results', HOME, 'passport', 'Notes'),
+  createQueryState('results', HOME, 'light', 'Contents'),
   createQueryState('similar', FREE_HOME, 'garage chargres', 'Similar matches'),
   createQueryState('no-match', FREE_HOME, 'trombone', 'No boxes match'),
   createQueryState('longest', { sample: 'longest' }, 'passport', 'Notes'),
@@ -37,7 +37,7 @@ export const states: ScreenState[] = [
     'too-long',
     FREE_HOME,
     'tent '.repeat(21),
-    'Search for 100 characters or fewer.',
+    'Shorten your search to 100 characters.',
   ),
   {
     name: 'loading',

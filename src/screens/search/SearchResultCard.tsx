@@ -58,11 +58,15 @@ export function SearchResultCard({
         </AppText>
       )}
       <AppText variant="monoSmall" color="textMuted" numberOfLines={isPathMatched ? undefined : 2}>
-        {showsSpaceName && `${box.spaceName} › `}
         <HighlightedText segments={segments.location} />
         {' › '}
         <HighlightedText segments={segments.shelf} />
       </AppText>
+      {showsSpaceName && (
+        <AppText variant="monoSmall" color="accentText" numberOfLines={1}>
+          {box.spaceName}
+        </AppText>
+      )}
       {isNarrow && badge}
     </BoxCard>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -29,9 +30,21 @@ export function SearchResults({
   const { data: page, isError, isFetching, hasNextPage, fetchNextPage, refetch } = search;
   useAnnouncement(page?.totalCount === 0 ? t('search.noMatch.title') : undefined);
 
-  if (isError || !page) {
+  if (isError) {
     return (
-      <SearchStatus>{isError ? <ErrorState onRetry={refetch} /> : <SkeletonList />}</SearchStatus>
+      <SearchStatus>
+        <ErrorState onRetry={refetch} />
+      </SearchStatus>
+    );
+  }
+
+  if (!page) {
+    return (
+      <SearchStatus>
+        <View style={styles.skeleton}>
+          <SkeletonList />
+        </View>
+      </SearchStatus>
     );
   }
 
@@ -74,3 +87,8 @@ export function SearchResults({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the list header, so that results replace the rows without a jump.
+  skeleton: { paddingTop: 36 },
+});

@@ -22,5 +22,5 @@ export function SearchStatus({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingTop: 36 },
+  content: { paddingHorizontal: spacing.screen },
 });

@@ -112,7 +112,9 @@ it('explains that a query is too long', async () => {
 
   enterQuery('a'.repeat(101));
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Search for 100 characters or fewer.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Shorten your search to 100 characters.',
+  );
 });
 
 it('retries a failed search', async () => {
