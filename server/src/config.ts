@@ -43,7 +43,7 @@ const serverConfigSchema = z.object({
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
 const productionConfigSchema = serverConfigSchema.extend({
-  SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'Expected an smtp:// or smtps:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./ }),
   MAIL_FROM: z.string().includes('@', 'Expected an email address'),
   APP_STORE_ROOT_CERTIFICATE: createFileSchema('X.509 certificate (DER or PEM)', (bytes) =>
     new X509Certificate(bytes).toString(),

@@ -9,6 +9,8 @@ const SMTP_TIMEOUT_MS = 10_000;
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // Otherwise an smtp:// server that does not offer STARTTLS receives the password unencrypted.
+    requireTLS: new URL(smtpUrl).password !== '',
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

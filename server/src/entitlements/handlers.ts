@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 
 import { ApiError } from '../apiError.js';
+import { runTransaction } from '../database/database.js';
 import type { AppDependencies } from '../dependencies.js';
 import { HOUR_MS } from '../durations.js';
 import { createRateLimiter } from '../rateLimiter.js';
@@ -35,7 +36,9 @@ export function createEntitlementHandlers(dependencies: AppDependencies) {
         expiresAt === null || expiresAt > getCurrentTime(),
         `The subscription has expired: expiresAt=${expiresAt}`,
       );
-      await saveEntitlement(database, userId, proof.store, purchase);
+      await runTransaction(database, (transaction) =>
+        saveEntitlement(transaction, userId, proof.store, purchase),
+      );
       response.json({ productId, expiresAt });
     },
   };

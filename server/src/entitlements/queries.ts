@@ -1,6 +1,8 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Database } from '../database/database.js';
+import { lockUser } from '../account/queries.js';
+import { ApiError } from '../apiError.js';
+import type { Transaction } from '../database/database.js';
 import { entitlements } from '../database/schema.js';
 import { computeSha256 } from '../hashing.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
@@ -16,13 +18,16 @@ export function hasActiveEntitlement(userId: SQLWrapper, now: number) {
 
 /** Binds the purchase to `userId`, which takes it from any account that claimed it earlier. */
 export async function saveEntitlement(
-  database: Database,
+  transaction: Transaction,
   userId: string,
   store: Store,
   { purchaseId, productId, expiresAt }: VerifiedPurchase,
 ): Promise<void> {
+  // The account can be deleted while the store verifies the proof.
+  if (!(await lockUser(transaction, userId))) throw new ApiError('invalid_session');
+
   const values = { userId, productId, expiresAt: expiresAt === null ? null : new Date(expiresAt) };
-  await database
+  await transaction
     .insert(entitlements)
     .values({ store, purchaseIdHash: computeSha256(purchaseId), ...values })
     .onConflictDoUpdate({ target: [entitlements.store, entitlements.purchaseIdHash], set: values });

@@ -45,7 +45,10 @@ export class ChangeSet {
     return { status: 'accepted' };
   }
 
-  /** Tombstones each live photo and label among `candidates` whose box is not loaded and live. */
+  /**
+   * Tombstones each live photo and label among `candidates` whose box is not loaded and live. An
+   * identical stored tombstone is rewritten, so that the device that pushed the orphan pulls it.
+   */
   tombstoneOrphans(candidates: SyncRecord[]): void {
     for (const candidate of candidates) {
       const { type, id } = candidate;

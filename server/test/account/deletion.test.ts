@@ -68,6 +68,15 @@ describe('DELETE /account', () => {
     await expect.poll(mediaStore.listKeys).toEqual([]);
   });
 
+  test('rejects a claim that was authorised before the deletion', async ({ device, database }) => {
+    const response = await blockRequest(database, {
+      statement: 'delete from users',
+      sendRequest: () => device.claimEntitlement(),
+    });
+
+    expectError(response, 401, 'invalid_session');
+  });
+
   test('revokes the sessions of every device', async ({ server, device }) => {
     const secondDevice = await server.signIn(device.account.email);
 

@@ -63,3 +63,15 @@ test('keeps the delivered code when sending the next one fails', async ({ startI
 
   await server.verifySignInCode(EMAIL, smtp.readSignInCode()).expect(200);
 });
+
+test('refuses to send a password without TLS', async () => {
+  const smtp = await startSmtpListener();
+  const mailer = createSmtpMailer(
+    smtp.url.replace('//', '//user:password@'),
+    'sign-in@example.com',
+  );
+
+  const delivery = mailer.sendSignInCode({ email: EMAIL, code: '123456', language: 'en' });
+
+  await expect(delivery).rejects.toMatchObject({ code: 'ETLS' });
+});

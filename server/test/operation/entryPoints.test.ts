@@ -110,5 +110,8 @@ test('migrates an empty database once when instances start together', async ({ s
     Array.from({ length: 3 }, () => startInstance({ environment })),
   );
 
-  for (const server of servers) await (await server.signIn()).http.get('/account').expect(200);
+  for (const server of servers) {
+    const device = await server.signIn();
+    await device.http.get('/account').expect(200);
+  }
 });
