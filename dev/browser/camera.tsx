@@ -4,6 +4,12 @@ import { useEffect, useRef } from 'react';
 import type { Camera, CameraPreviewProps } from '../../src/services/camera';
 import { createDeviceCamera } from '../../src/services/device/camera';
 
+/** On web, expo-camera reports that it is ready before its video has a frame to capture. */
+async function waitForVideoFrame() {
+  const video = document.querySelector('video');
+  if (video) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+}
+
 /** Also prepares the decoder that `createDeviceQrCodeReader` uses in a browser. */
 export function createBrowserCamera(): Camera {
   // The default location is a CDN, which would make scanning depend on the network.
@@ -15,6 +21,7 @@ export function createBrowserCamera(): Camera {
   document.head.append(style);
 
   const camera = createDeviceCamera(async (cameraView) => {
+    await waitForVideoFrame();
     const { uri } = await cameraView.takePictureAsync({ imageType: 'jpg', quality: 0.95 });
     return { source: uri, release() {} };
   });

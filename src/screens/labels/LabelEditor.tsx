@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import type { CapturedLabel } from '../../scanning/labelRegistration';
 import { LABEL_METHODS, type BoxSummary } from '../../types/records';
+import { WriteErrorNotice } from '../boxes/WriteErrorNotice';
 import { LabelCapture } from './LabelCapture';
 import { QrLabelPanel } from './QrLabelPanel';
 import { TextLabelPanel } from './TextLabelPanel';
@@ -23,7 +24,7 @@ interface Props {
 export function LabelEditor({ box }: Props) {
   const { t } = useTranslation();
   const draft = useLabelDraft(box.label);
-  const { submitDraft, isSaving, errorMessage } = useDraftSubmission(box, draft);
+  const { submitDraft, isSaving, saveError } = useDraftSubmission(box, draft);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const { method } = draft;
 
@@ -47,7 +48,7 @@ export function LabelEditor({ box }: Props) {
     <Notice tone="accent" icon="checkmark-circle" message={t('labels.inUse')} />
   ) : (
     <>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <WriteErrorNotice error={saveError} />
       <Button
         label={t('labels.use')}
         isLoading={isSaving}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/ConfirmationProvider';
 import { useToast } from '../../components/ToastProvider';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSaveLabel } from '../../hooks/useLabels';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useServices } from '../../services/ServicesProvider';
@@ -16,7 +15,6 @@ export function useDraftSubmission(box: BoxSummary, draft: LabelDraft) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const allowRemoval = useUnsavedChangesGuard(draft.isDirty);
   const { mutate: saveLabel, isPending, isSuccess, error } = useSaveLabel();
 
@@ -48,6 +46,6 @@ export function useDraftSubmission(box: BoxSummary, draft: LabelDraft) {
   return {
     submitDraft,
     isSaving: isPending || isSuccess,
-    errorMessage: error && getErrorMessage(error),
+    saveError: error,
   };
 }
