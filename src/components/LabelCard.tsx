@@ -33,7 +33,6 @@ export function LabelCard({ label, style }: Props) {
         variant="display"
         color="labelForeground"
         allowFontScaling={false}
-        numberOfLines={3}
         style={[styles.text, styles.boxName]}
       >
         {label.boxName}
