@@ -11,10 +11,11 @@ const BENEFITS = [
   { key: 'spreadsheet', icon: 'grid' },
 ] as const;
 
+/** Focusable, so that a keyboard can scroll it into view. */
 export function BenefitList() {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card accessible tabIndex={0} style={styles.card}>
       {BENEFITS.map(({ key, icon }) => (
         <View key={key} style={styles.row}>
           <IconTile icon={icon} tone="accent" size={32} />

@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SkeletonList } from '../../components/SkeletonList';
 import { PRO_PLANS } from '../../pro/products';
-import { useProductsQuery, usePurchaseActions } from '../../pro/usePurchases';
-import type { ProPlan } from '../../services/billing';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { PaywallLinks } from './PaywallLinks';
@@ -13,19 +10,16 @@ import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
 import { PurchaseOutcomeNotice } from './PurchaseOutcomeNotice';
 import { RenewalTerms } from './RenewalTerms';
 import { StoreUnavailable } from './StoreUnavailable';
+import type { CheckoutState } from './useCheckout';
+
+interface Props {
+  checkout: CheckoutState;
+}
 
 /** The plans, the Buy button, the renewal terms and the links of the Paywall. */
-export function Checkout() {
+export function Checkout({ checkout }: Props) {
   const { t } = useTranslation();
-  const { data: products, isFetching, refetch } = useProductsQuery();
-  const { runningAction, outcome, buyProduct, restorePurchases } = usePurchaseActions();
-  const [selectedPlan, setSelectedPlan] = useState<ProPlan>('annual');
-  const selectedProduct = products?.find(({ plan }) => plan === selectedPlan) ?? products?.[0];
-  const isStoreUnavailable = !products && !isFetching;
-
-  function selectPlan(plan: ProPlan) {
-    if (runningAction !== 'purchase') setSelectedPlan(plan);
-  }
+  const { products, selectedProduct, isStoreUnavailable, runningAction } = checkout;
 
   return (
     <View style={styles.container}>
@@ -37,26 +31,31 @@ export function Checkout() {
                 key={product.productId}
                 product={product}
                 isSelected={product === selectedProduct}
-                onSelect={() => selectPlan(product.plan)}
+                onSelect={() => checkout.selectPlan(product.plan)}
               />
             ))}
           </View>
         )}
-        {!products && isFetching && (
+        {checkout.isLoadingProducts && (
           <SkeletonList rowCount={PRO_PLANS.length} rowHeight={PLAN_OPTION_HEIGHT} />
         )}
         {isStoreUnavailable && <StoreUnavailable />}
       </View>
-      <PurchaseOutcomeNotice outcome={outcome} />
+      <PurchaseOutcomeNotice outcome={checkout.outcome} />
       {isStoreUnavailable ? (
-        <Button label={t('common.retry')} icon="refresh" variant="highlight" onPress={refetch} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          variant="highlight"
+          onPress={checkout.refetchProducts}
+        />
       ) : (
         <Button
-          label={t(`pro.buy.${selectedProduct?.plan ?? selectedPlan}`)}
+          label={t(`pro.buy.${selectedProduct?.plan ?? 'annual'}`)}
           variant="highlight"
           isLoading={runningAction === 'purchase'}
           isDisabled={!selectedProduct || runningAction === 'restore'}
-          onPress={() => selectedProduct && buyProduct(selectedProduct.productId)}
+          onPress={() => selectedProduct && checkout.buyProduct(selectedProduct.productId)}
         />
       )}
       <View>
@@ -66,7 +65,7 @@ export function Checkout() {
         <PaywallLinks
           isRestoring={runningAction === 'restore'}
           isRestoreDisabled={runningAction !== null}
-          onRestore={restorePurchases}
+          onRestore={checkout.restorePurchases}
         />
       </View>
     </View>

@@ -10,6 +10,7 @@ import { BenefitList } from './BenefitList';
 import { Checkout } from './Checkout';
 import { PaywallHeadline } from './PaywallHeadline';
 import { PurchaseSuccess } from './PurchaseSuccess';
+import { useCheckout } from './useCheckout';
 
 /** Below this window height, at a font scale of 1, a pinned checkout would hide the headline. */
 const MIN_HEIGHT_FOR_PINNED_CHECKOUT = 640;
@@ -17,6 +18,7 @@ const MIN_HEIGHT_FOR_PINNED_CHECKOUT = 640;
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const checkout = useCheckout();
   const { height, fontScale } = useWindowDimensions();
   const isCheckoutPinned = height >= MIN_HEIGHT_FOR_PINNED_CHECKOUT * fontScale;
 
@@ -27,10 +29,13 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         <View style={styles.closeButton}>
           <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
         </View>
-        <ScreenBody footer={isCheckoutPinned && <Checkout />} contentStyle={styles.content}>
+        <ScreenBody
+          footer={isCheckoutPinned && <Checkout checkout={checkout} />}
+          contentStyle={styles.content}
+        >
           <PaywallHeadline trigger={route.params.trigger} />
+          {!isCheckoutPinned && <Checkout checkout={checkout} />}
           <BenefitList />
-          {!isCheckoutPinned && <Checkout />}
         </ScreenBody>
       </View>
     </Screen>

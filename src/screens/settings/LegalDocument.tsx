@@ -12,6 +12,7 @@ interface Props {
   icon: IconName;
 }
 
+/** Each section is focusable, so that a keyboard can scroll through the text. */
 export function LegalDocument({ documentKey, icon }: Props) {
   const { t } = useTranslation();
   const { title, summary, sections } = t(`legal.${documentKey}`, { returnObjects: true });
@@ -21,7 +22,7 @@ export function LegalDocument({ documentKey, icon }: Props) {
       <ScreenBody>
         <Notice tone="accent" icon={icon} message={summary} />
         {Object.values(sections).map((section) => (
-          <View key={section.title} style={styles.section}>
+          <View key={section.title} tabIndex={0} style={styles.section}>
             <AppText role="heading" variant="heading">
               {section.title}
             </AppText>

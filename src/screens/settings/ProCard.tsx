@@ -22,7 +22,8 @@ export function ProCard() {
   const showToast = useToast();
   const { billing, linking } = useServices();
   const entitlement = useEntitlement();
-  const { active, tier } = entitlement;
+  const { active, tier, inGracePeriod } = entitlement;
+  const tone = active && !inGracePeriod ? 'accent' : 'highlight';
   const inactiveTitle = t(
     tier === 'free' ? 'settings.proCard.freeTitle' : 'settings.proCard.lapsedTitle',
   );
@@ -37,7 +38,7 @@ export function ProCard() {
 
   const summary = (
     <>
-      <IconTile icon="sparkles" tone={active ? 'accent' : 'highlight'} />
+      <IconTile icon={inGracePeriod ? 'warning' : 'sparkles'} tone={tone} />
       <View style={styles.text}>
         <AppText variant="heading">
           {active ? t('settings.proCard.activeTitle') : inactiveTitle}
@@ -50,7 +51,7 @@ export function ProCard() {
   );
 
   return (
-    <Card style={[styles.card, active ? styles.active : styles.inactive]}>
+    <Card style={[styles.card, styles[tone]]}>
       {active ? (
         <View accessible style={styles.summary}>
           {summary}
@@ -81,8 +82,8 @@ export function ProCard() {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     card: { paddingVertical: 0 },
-    active: { borderColor: colors.accentText },
-    inactive: { borderColor: colors.highlight },
+    accent: { borderColor: colors.accentText },
+    highlight: { borderColor: colors.highlight },
     summary: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.card },
     text: { flex: 1 },
     subscriptionRow: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -13,7 +13,7 @@ export function SettingsScreen() {
   const paddingBottom = useTabBarClearance();
   return (
     <Screen>
-      <TabTitle title={t('settings.title')} />
+      <TabTitle title={t('common.tabs.Settings')} />
       <ScreenBody contentStyle={{ paddingBottom }}>
         <ProCard />
         <DataSection />

@@ -97,6 +97,6 @@ describe('appearance', () => {
     await pressButton(/Language/);
     await user.press(await screen.findByRole('radio', { name: /Deutsch/ }));
 
-    expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+    expect(await screen.findByText('Käufe wiederherstellen')).toBeOnTheScreen();
   });
 });
