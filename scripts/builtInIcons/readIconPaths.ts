@@ -9,7 +9,10 @@ export function readIconPaths(iconName: string): string[] {
   if (/stroke|transform|fill-rule|<(?!svg|path|circle|\/)/.test(svg)) {
     throw new Error(`Icon is not made of filled paths and circles: iconName=${iconName}`);
   }
-  return [...svg.matchAll(/<(path|circle) [^>]*>/g)].map(([element, tagName]) => {
+  const filledElements = [...svg.matchAll(/<(path|circle) [^>]*>/g)].filter(
+    ([element]) => !element.includes('fill="none"'),
+  );
+  return filledElements.map(([element, tagName]) => {
     const attributes = Object.fromEntries(
       [...element.matchAll(/(\w+)="([^"]*)"/g)].map(([, name, value]) => [name, value]),
     );

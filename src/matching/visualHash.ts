@@ -17,7 +17,8 @@ export interface VisualReference {
   bounds: Bounds;
 }
 
-const QUERY_ANGLES_DEGREES = [0, -10, 10, -20, 20];
+/** The hash tolerates only a few degrees of roll, so each region is hashed at several angles. */
+const QUERY_ANGLES_DEGREES = [0, -7, 7, -14, 14, -21, 21];
 
 /** Locates and hashes the label to register. Returns null if `frame` has no usable shape. */
 export function findVisualReference(

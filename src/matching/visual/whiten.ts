@@ -12,17 +12,13 @@ export interface PointSet {
 type SymmetricMatrix = { xx: number; xy: number; yy: number };
 
 /** At 0 every ellipse would become a circle; at 1 a tilted label would stay foreshortened. */
-const COVARIANCE_SHRINKAGE = 0.2;
+const COVARIANCE_SHRINKAGE = 0.3;
 
 /** Returns the pixels of `region`, weighted by their edge strength. */
 export function collectPoints({ width, magnitudes }: Gradient, region: Region): PointSet {
-  const pointCount = region.components.reduce(
-    (sum, { pixelIndices }) => sum + pixelIndices.length,
-    0,
-  );
-  const xs = new Float64Array(pointCount);
-  const ys = new Float64Array(pointCount);
-  const weights = new Float64Array(pointCount);
+  const xs = new Float64Array(region.pixelCount);
+  const ys = new Float64Array(region.pixelCount);
+  const weights = new Float64Array(region.pixelCount);
   let pointIndex = 0;
   for (const { pixelIndices } of region.components) {
     for (let index = 0, count = pixelIndices.length; index < count; index++, pointIndex++) {
