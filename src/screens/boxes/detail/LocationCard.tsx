@@ -20,20 +20,21 @@ export function LocationCard({ box }: Props) {
   return (
     <Card tone="accent" style={styles.card}>
       <Icon name="location" size={24} color="accentText" />
-      <View style={styles.text}>
+      <View style={styles.fill}>
         <AppText variant="title" style={styles.path}>
           {t('common.locationPath', { location: box.locationName, shelf: box.shelf })}
         </AppText>
-        <AppText variant="mono" color="textMuted">
-          {box.spaceName}
-        </AppText>
+        <View style={styles.row}>
+          <AppText variant="mono" color="textMuted" numberOfLines={1} style={styles.fill}>
+            {box.spaceName}
+          </AppText>
+          <Button
+            variant="text"
+            label={t('boxes.move.action')}
+            onPress={() => setIsMoveSheetOpen(true)}
+          />
+        </View>
       </View>
-      <Button
-        variant="text"
-        label={t('boxes.move.action')}
-        onPress={() => setIsMoveSheetOpen(true)}
-        style={styles.moveButton}
-      />
       {isMoveSheetOpen && (
         <MoveSheet
           boxIds={[box.id]}
@@ -47,8 +48,9 @@ export function LocationCard({ box }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: 6 },
-  text: { flex: 1 },
-  path: { fontSize: 18, lineHeight: 23 },
-  moveButton: { maxWidth: '42%', marginLeft: -10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  // The Move button's touch target supplies the bottom and right padding.
+  card: { flexDirection: 'row', gap: 10, paddingRight: 6, paddingBottom: 0 },
+  path: { marginBottom: -10, paddingRight: 8, fontSize: 18, lineHeight: 23 },
 });

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -72,19 +72,21 @@ export function NewBoxScreen({ route, navigation }: StackScreenProps<'NewBox'>) 
         footer={
           <>
             <WriteErrorNotice error={writeError} />
-            <ButtonRow>
+            <View style={styles.actions}>
               <Button
                 variant="outline"
                 label={t('boxes.editor.saveAndAdd')}
                 isDisabled={isSubmitting}
+                style={styles.continueButton}
                 onPress={() => runWrite(form.handleSubmit(saveAndContinue))}
               />
               <Button
                 label={t('common.save')}
                 isLoading={isSubmitting}
+                style={styles.saveButton}
                 onPress={() => runWrite(form.handleSubmit(saveAndOpen))}
               />
-            </ButtonRow>
+            </View>
           </>
         }
       >
@@ -93,3 +95,10 @@ export function NewBoxScreen({ route, navigation }: StackScreenProps<'NewBox'>) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // These never stack: two rows above the keyboard would leave no room for the form.
+  actions: { flexDirection: 'row', gap: 8 },
+  continueButton: { flex: 1, paddingHorizontal: 8, paddingVertical: 3 },
+  saveButton: { minWidth: '36%' },
+});
