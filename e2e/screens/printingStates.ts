@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MAX_LABEL_COUNT } from '../../src/printing/labelDocument';
 import { openShowLabel } from '../scanning/actions';
 import { setDevOptions } from '../support/app';
 import { pressButton, pressButtons } from '../support/controls';
@@ -66,7 +67,7 @@ export const states: ScreenState[] = [
         HTMLImageElement.prototype.decode = () => new Promise(() => {});
       });
       await pressButton(page, 'Export PDF');
-      await page.getByText('Preparing page').waitFor();
+      await page.getByText('Creating the PDF').waitFor();
     },
   },
   {
@@ -83,6 +84,14 @@ export const states: ScreenState[] = [
     name: 'loading',
     parameters: FEW_BOXES,
     reach: ({ page }) => openWithStorageFault(page, 'unresponsive'),
+  },
+  {
+    name: 'too-many-labels',
+    parameters: { sample: MAX_LABEL_COUNT + 1, entitlement: 'lifetime' },
+    async reach({ page }) {
+      await pressButtons(page, /switch Space/, 'Print labels');
+      await page.getByText('You can print up to 1,000 at a time').waitFor();
+    },
   },
   {
     name: 'read-error',

@@ -1,4 +1,4 @@
-import { renderLabelDocument } from './labelDocument';
+import { MAX_LABEL_COUNT, renderLabelDocument } from './labelDocument';
 import { SHEETS } from './sheets';
 
 const label = { artwork: { kind: 'text', text: 'KITCHEN' }, boxName: 'Baking', description: '' };
@@ -33,6 +33,12 @@ it('draws crop marks on plain paper only', async () => {
 
   expect(plain.html).toContain('stroke');
   expect(stickers.html).not.toContain('stroke');
+});
+
+it('rejects more than the maximum number of labels', async () => {
+  const job = buildJob({ labels: Array(MAX_LABEL_COUNT + 1).fill(label) });
+
+  await expect(renderLabelDocument(job)).rejects.toThrow(RangeError);
 });
 
 it('reports progress after each page', async () => {

@@ -4,6 +4,9 @@ import { renderPageHtml } from './pageHtml';
 import { paginateLabels } from './pagination';
 import { PAPER_SIZES, type Sheet, type Size } from './sheets';
 
+/** Bounds the document that the system's WebView must hold in memory. */
+export const MAX_LABEL_COUNT = 1000;
+
 export interface PrintJob {
   labels: PrintableLabel[];
   sheet: Sheet;
@@ -21,6 +24,12 @@ export async function renderLabelDocument(
   { labels, sheet, startIndex }: PrintJob,
   onProgress?: (progress: RenderProgress) => void,
 ): Promise<PrintDocument> {
+  if (labels.length > MAX_LABEL_COUNT) {
+    throw new RangeError(
+      `Too many labels: labelCount=${labels.length}, maxCount=${MAX_LABEL_COUNT}`,
+    );
+  }
+
   const pages = paginateLabels(labels, sheet, startIndex);
   const renderedPages: string[] = [];
   for (const page of pages) {

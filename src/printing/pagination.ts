@@ -18,7 +18,7 @@ export function getPositionBounds(sheet: Sheet, positionIndex: number): Rectangl
   };
 }
 
-/** Splits labels into pages. The first page starts at startIndex and every later page at 0. */
+/** Splits `labels` into pages. The first page starts at `startIndex` and every later page at 0. */
 export function paginateLabels<Label>(
   labels: readonly Label[],
   sheet: Sheet,

@@ -28,7 +28,11 @@ export function PrintJobFooter({ job, title, onExported }: Props) {
       {failedAction && <Notice tone="danger" message={t(`printing.errors.${failedAction}`)} />}
       {progress && progress.pageCount > 1 ? (
         <ProgressBar
-          label={t('printing.progress', { ...progress })}
+          label={
+            progress.renderedPageCount < progress.pageCount
+              ? t('printing.progress', { ...progress })
+              : t('printing.creatingPdf')
+          }
           fraction={progress.renderedPageCount / progress.pageCount}
         />
       ) : (

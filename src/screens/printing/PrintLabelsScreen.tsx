@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useBoxSummariesQuery } from '../../hooks/useBoxes';
 import type { StackScreenProps } from '../../navigation/routes';
+import { MAX_LABEL_COUNT } from '../../printing/labelDocument';
 import type { BoxFilter } from '../../types/records';
 import { BoxPrintJobForm } from './BoxPrintJobForm';
 import { PrintJobForm } from './PrintJobForm';
@@ -34,25 +35,35 @@ function BoxScopeContent({ filter }: { filter: BoxFilter }) {
   const navigation = useNavigation();
   const { data: boxes, status, refetch } = useBoxSummariesQuery(filter);
 
-  if (boxes && boxes.length > 0) return <BoxPrintJobForm boxes={boxes} />;
-  return (
-    <ScreenBody>
-      {status === 'pending' && (
-        <>
-          <Skeleton height={72} />
-          <Skeleton height={520} />
-        </>
-      )}
-      {status === 'error' && <ErrorState onRetry={refetch} />}
-      {status === 'success' && (
+  if (status === 'pending') {
+    return (
+      <ScreenBody>
+        <Skeleton height={72} />
+        <Skeleton height={60} />
+        <Skeleton height={450} />
+      </ScreenBody>
+    );
+  }
+  if (status === 'error') {
+    return (
+      <ScreenBody>
+        <ErrorState onRetry={refetch} />
+      </ScreenBody>
+    );
+  }
+  if (boxes.length === 0 || boxes.length > MAX_LABEL_COUNT) {
+    const reason = boxes.length === 0 ? 'empty' : 'tooMany';
+    return (
+      <ScreenBody>
         <EmptyState
           icon="print-outline"
-          title={t('printing.empty.title')}
-          message={t('printing.empty.message')}
+          title={t(`printing.${reason}.title`)}
+          message={t(`printing.${reason}.message`, { maxCount: MAX_LABEL_COUNT })}
         >
-          <Button label={t('printing.empty.action')} onPress={() => navigation.goBack()} />
+          <Button label={t('printing.backToBoxes')} onPress={() => navigation.goBack()} />
         </EmptyState>
-      )}
-    </ScreenBody>
-  );
+      </ScreenBody>
+    );
+  }
+  return <BoxPrintJobForm boxes={boxes} />;
 }

@@ -36,7 +36,7 @@ export function SheetPreview({ job: { labels, sheet, startIndex }, onSelectPosit
       aria-label={t('printing.start.title')}
       style={[styles.paper, { aspectRatio: paperSize.width / paperSize.height }]}
     >
-      {/* Keyed by label, not by position, so that a new start moves them without a redraw. */}
+      {/* Keyed by label index, so that a new startIndex moves the drawings without a redraw. */}
       {firstPageLabels.map((label, labelIndex) => (
         <View key={labelIndex} aria-hidden style={getPositionStyle(sheet, startIndex + labelIndex)}>
           <LabelDrawing label={label} size={sheet.labelSize} />

@@ -170,9 +170,7 @@ describe('Export PDF', () => {
     await pressControl('radio', 'Row 3, column 2');
 
     await pressButtons('Export PDF');
-    expect(
-      await screen.findByRole('progressbar', { name: 'Preparing page 2 of 2' }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('progressbar', { name: 'Creating the PDF…' })).toBeOnTheScreen();
 
     await completePdf();
     expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
