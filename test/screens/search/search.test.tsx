@@ -1,6 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { seedBox, seedLocation, seedSpace } from '../../factories';
 import { renderApp } from '../../renderApp';
+import { fillField, pressButtons, pressControl } from '../../support/controls';
 
 const PAPERWORK = {
   name: 'Old paperwork',
@@ -9,7 +10,7 @@ const PAPERWORK = {
 };
 
 const seedPaperwork = (context) => seedBox(context, PAPERWORK);
-const enterQuery = (query) => fireEvent.changeText(screen.getByRole('searchbox'), query);
+const enterQuery = (query) => fillField('Search boxes', query);
 const findPaperworkResult = () => screen.findByRole('button', { name: /Old paperwork/ });
 
 async function seedTwoSpaces(context) {
@@ -23,7 +24,7 @@ async function seedTwoSpaces(context) {
 
 async function openSearch(seed) {
   const app = await renderApp({ seed });
-  await app.user.press(screen.getByRole('tab', { name: 'Search' }));
+  await pressControl('tab', 'Search');
   await screen.findByRole('searchbox');
   return app;
 }
@@ -31,7 +32,7 @@ async function openSearch(seed) {
 it('highlights the notes field when searching "passport"', async () => {
   await openSearch(seedPaperwork);
 
-  enterQuery('passport');
+  await enterQuery('passport');
 
   const result = within(await findPaperworkResult());
   expect(result.getByText('Notes')).toBeOnTheScreen();
@@ -42,10 +43,10 @@ it('highlights the notes field when searching "passport"', async () => {
 });
 
 it('opens Box Detail from a result', async () => {
-  const { user } = await openSearch(seedPaperwork);
-  enterQuery('passport');
+  await openSearch(seedPaperwork);
+  await enterQuery('passport');
 
-  await user.press(await findPaperworkResult());
+  await pressButtons(/Old paperwork/);
 
   expect(await screen.findByText('Set up label')).toBeOnTheScreen();
 });
@@ -53,7 +54,7 @@ it('opens Box Detail from a result', async () => {
 it('lists near spellings under "Similar matches"', async () => {
   await openSearch(seedPaperwork);
 
-  enterQuery('pasport');
+  await enterQuery('pasport');
 
   expect(await findPaperworkResult()).toBeOnTheScreen();
   expect(screen.getByText('Similar matches')).toBeOnTheScreen();
@@ -62,47 +63,47 @@ it('lists near spellings under "Similar matches"', async () => {
 it('shows "No boxes match" without results', async () => {
   await openSearch(seedPaperwork);
 
-  enterQuery('trombone');
+  await enterQuery('trombone');
 
   expect(await screen.findByText('No boxes match')).toBeOnTheScreen();
 });
 
 it('returns to the prompt when the input is cleared', async () => {
-  const { user } = await openSearch(seedPaperwork);
-  enterQuery('passport');
+  await openSearch(seedPaperwork);
+  await enterQuery('passport');
   await findPaperworkResult();
 
-  await user.press(screen.getByRole('button', { name: 'Clear search' }));
+  await pressButtons('Clear search');
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
   expect(screen.getByText('What are you looking for?')).toBeOnTheScreen();
 });
 
 it('leads to Boxes when there is nothing to search', async () => {
-  const { user } = await openSearch();
+  await openSearch();
 
-  await user.press(await screen.findByRole('button', { name: 'Go to Boxes' }));
+  await pressButtons('Go to Boxes');
 
   expect(screen.getByRole('tab', { name: 'Boxes' })).toBeSelected();
 });
 
 it('narrows the results to one Space', async () => {
-  const { user } = await openSearch(seedTwoSpaces);
-  enterQuery('passport');
+  await openSearch(seedTwoSpaces);
+  await enterQuery('passport');
   await screen.findByText('2 boxes');
 
-  await user.press(screen.getByRole('radio', { name: 'Unit 14' }));
+  await pressControl('radio', 'Unit 14');
 
   await screen.findByText('1 box');
   expect(screen.getByRole('button', { name: /Passport photos/ })).toBeOnTheScreen();
 });
 
 it('offers all Spaces when the selected one has no match', async () => {
-  const { user } = await openSearch(seedTwoSpaces);
-  await user.press(await screen.findByRole('radio', { name: 'Unit 14' }));
-  enterQuery('expired');
+  await openSearch(seedTwoSpaces);
+  await pressControl('radio', 'Unit 14');
+  await enterQuery('expired');
 
-  await user.press(await screen.findByRole('button', { name: 'Search all Spaces' }));
+  await pressButtons('Search all Spaces');
 
   expect(await findPaperworkResult()).toBeOnTheScreen();
 });
@@ -110,7 +111,7 @@ it('offers all Spaces when the selected one has no match', async () => {
 it('explains that a query is too long', async () => {
   await openSearch(seedPaperwork);
 
-  enterQuery('a'.repeat(101));
+  await enterQuery('a'.repeat(101));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'Shorten your search to 100 characters.',
@@ -118,13 +119,13 @@ it('explains that a query is too long', async () => {
 });
 
 it('retries a failed search', async () => {
-  const { user, services } = await openSearch(seedPaperwork);
+  const { services } = await openSearch(seedPaperwork);
   services.sqlConnection.setFailingStatements(/instr/);
-  enterQuery('passport');
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  await enterQuery('passport');
+  await screen.findByRole('button', { name: 'Retry' });
   services.sqlConnection.setFailingStatements(null);
 
-  await user.press(retryButton);
+  await pressButtons('Retry');
 
   expect(await findPaperworkResult()).toBeOnTheScreen();
 });
