@@ -15,8 +15,8 @@ import { useSpacesQuery } from '../../hooks/useSpaces';
 import { spacing } from '../../theme/metrics';
 import { LocationOptions } from './containers/LocationOptions';
 import { ShelfSuggestions } from './ShelfSuggestions';
-import { useWriteRunner } from './useWriteRunner';
-import { WriteErrorNotice } from './WriteErrorNotice';
+import { useWriteRunner } from '../../hooks/useWriteRunner';
+import { WriteErrorNotice } from '../WriteErrorNotice';
 
 interface Props {
   boxIds: string[];

@@ -8,8 +8,8 @@ import { MAX_NAME_LENGTH } from '../../../config/limits';
 import { locationInputSchema, type LocationInput } from '../../../database/inputSchemas';
 import { useCreateLocation } from '../../../hooks/useLocations';
 import { spacing } from '../../../theme/metrics';
-import { useWriteRunner } from '../useWriteRunner';
-import { WriteErrorNotice } from '../WriteErrorNotice';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { LocationNameSuggestions } from './LocationNameSuggestions';
 
 interface Props {

@@ -19,8 +19,8 @@ import {
 } from '../../../hooks/useLocations';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { Location } from '../../../types/records';
-import { useWriteRunner } from '../useWriteRunner';
-import { WriteErrorNotice } from '../WriteErrorNotice';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { LocationNameSuggestions } from './LocationNameSuggestions';
 
 interface Props {

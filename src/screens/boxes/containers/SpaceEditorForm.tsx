@@ -17,8 +17,8 @@ import { useCreateSpace, useDeleteSpace, useUpdateSpace } from '../../../hooks/u
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useProGate } from '../../../pro/useProGate';
 import type { Space } from '../../../types/records';
-import { useWriteRunner } from '../useWriteRunner';
-import { WriteErrorNotice } from '../WriteErrorNotice';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import { WriteErrorNotice } from '../../WriteErrorNotice';
 
 const SUGGESTION_KEYS = ['home', 'storageUnit', 'office'] as const;
 

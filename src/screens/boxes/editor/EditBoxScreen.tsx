@@ -14,8 +14,8 @@ import { useProGate } from '../../../pro/useProGate';
 import type { Box } from '../../../types/records';
 import { RecordFallbackScreen } from '../RecordFallbackScreen';
 import { useRetainedRecord } from '../useRetainedRecord';
-import { useWriteRunner } from '../useWriteRunner';
-import { WriteErrorNotice } from '../WriteErrorNotice';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { BoxFormFields } from './BoxFormFields';
 import { useBoxForm } from './useBoxForm';
 

@@ -1,5 +1,5 @@
-import { Notice } from '../../components/Notice';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { Notice } from '../components/Notice';
+import { useErrorMessage } from '../hooks/useErrorMessage';
 
 interface Props {
   error: unknown;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useExclusiveAction } from './useExclusiveAction';
 
 /** Runs a form's writes one at a time, and holds the error of the last one for display. */
 export function useWriteRunner() {
