@@ -12,6 +12,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetBackground, SheetHandle } from './SheetSurface';
@@ -84,9 +85,12 @@ export function Sheet({ title, onClose, children }: Props) {
 }
 
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
+      style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
+      opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}

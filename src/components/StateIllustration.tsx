@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { illustrationColors } from '../theme/palette';
 import { TONE_TEXT_COLORS, type Tone } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
@@ -13,10 +14,11 @@ interface Props {
 /** An open cardboard box with `icon` rising out of it. */
 export function StateIllustration({ icon, tone }: Props) {
   const { colors, tints } = useTheme();
+  const scale = useIsShortScreen() ? 0.6 : 1;
   const { cardboard, cardboardShade, tape, viewfinder } = illustrationColors;
   return (
     <View aria-hidden>
-      <Svg width={168} height={156} viewBox="0 0 168 156">
+      <Svg width={168 * scale} height={156 * scale} viewBox="0 0 168 156">
         <Circle cx={84} cy={44} r={40} fill={tints[tone].backgroundColor} />
         <Circle cx={26} cy={42} r={4} fill={colors.highlight} />
         <Circle cx={141} cy={24} r={5} fill={viewfinder} />
@@ -39,8 +41,8 @@ export function StateIllustration({ icon, tone }: Props) {
           strokeLinecap="round"
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} size={40} color={TONE_TEXT_COLORS[tone]} />
+      <View style={[styles.icon, { height: 84 * scale }]}>
+        <Icon name={icon} size={40 * scale} color={TONE_TEXT_COLORS[tone]} />
       </View>
     </View>
   );
@@ -52,7 +54,6 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    height: 84,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,41 +1,40 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
-import { FrostedPill } from '../components/FrostedPill';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { radii } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
+import { FloatingBar } from './FloatingBar';
 import type { TabRoutes } from './routes';
-import { useTabBarFrame } from './tabBarMetrics';
+import { HIDDEN_TAB_BAR_STYLE } from './useHiddenTabBar';
 
 const TAB_ICONS = { Boxes: 'cube', Scan: 'scan', Search: 'search', Settings: 'settings' } as const;
 const CAPSULE_SPRING = { duration: 380, dampingRatio: 0.8 };
 
-/** A screen hides the bar by setting its `tabBarStyle` option to `{ display: 'none' }`. */
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
-  const frame = useTabBarFrame();
   const { index: selectedIndex, routes } = state;
   const tabWidthPercent = 100 / routes.length;
   const capsuleIndex = useDerivedValue(() => withSpring(selectedIndex, CAPSULE_SPRING));
   const capsuleStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${capsuleIndex.get() * 100}%` }],
   }));
-  const screenStyle = descriptors[routes[selectedIndex].key].options
-    .tabBarStyle as StyleProp<ViewStyle>;
+  const selectedRoute = routes[selectedIndex];
+  const isHidden = descriptors[selectedRoute.key].options.tabBarStyle === HIDDEN_TAB_BAR_STYLE;
 
   function handleTabPress(route: (typeof routes)[number]) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name, route.params);
   }
 
+  if (isHidden) return null;
   return (
-    <FrostedPill role="tablist" style={[frame, screenStyle]}>
+    <FloatingBar role="tablist" hasFade={selectedRoute.name !== 'Scan'}>
       <Animated.View style={[styles.capsule, { width: `${tabWidthPercent}%` }, capsuleStyle]} />
       {routes.map((route, routeIndex) => (
         <Tab
@@ -45,7 +44,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
           onPress={() => handleTabPress(route)}
         />
       ))}
-    </FrostedPill>
+    </FloatingBar>
   );
 }
 

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { useBoxListQuery } from '../../../hooks/useBoxes';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useLocationsQuery } from '../../../hooks/useLocations';
 import { spacing } from '../../../theme/metrics';
 import type { BoxFilter, Location } from '../../../types/records';
@@ -35,6 +36,7 @@ export function BoxList({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const locationsQuery = useLocationsQuery(filter.spaceId);
   const boxesQuery = useBoxListQuery(filter);
@@ -99,7 +101,9 @@ export function BoxList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
+      ListEmptyComponent={
+        <View style={!isShortScreen && styles.placeholder}>{renderPlaceholder()}</View>
+      }
       // A box added at the top must appear, rather than be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       // Cancelling a refetch would leave the loaded pages outdated.

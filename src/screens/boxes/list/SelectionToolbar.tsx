@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { FrostedPill } from '../../../components/FrostedPill';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { useTabBarFrame } from '../../../navigation/tabBarMetrics';
+import { FloatingBar } from '../../../navigation/FloatingBar';
 import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { MoveSheet } from '../MoveSheet';
 import { useBoxDeletion } from '../useBoxDeletion';
@@ -19,7 +18,6 @@ interface Props {
 /** The bulk actions, in the tab bar's position. */
 export function SelectionToolbar({ selection }: Props) {
   const { t } = useTranslation();
-  const frame = useTabBarFrame();
   const openPrintLabels = useOpenPrintLabels();
   const confirmAndDelete = useBoxDeletion();
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false);
@@ -47,7 +45,7 @@ export function SelectionToolbar({ selection }: Props) {
 
   return (
     <>
-      <FrostedPill role="toolbar" style={frame}>
+      <FloatingBar role="toolbar">
         {actions.map(({ icon, color, label, onPress }) => (
           <Touchable
             key={icon}
@@ -67,7 +65,7 @@ export function SelectionToolbar({ selection }: Props) {
             </AppText>
           </Touchable>
         ))}
-      </FrostedPill>
+      </FloatingBar>
       {isMoveSheetOpen && (
         <MoveSheet
           boxIds={boxIds}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useTabBarClearance } from '../../../navigation/tabBarMetrics';
 import { spacing } from '../../../theme/metrics';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -14,21 +15,23 @@ const FEATURES = [
   { key: 'find', icon: 'scan-outline', tone: 'primary' },
 ] as const;
 
-const MIN_TALL_SCREEN_HEIGHT = 740;
-
 /** The Boxes tab before the first Space exists. */
 export function Welcome() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingBottom = useTabBarClearance();
-  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={[styles.container, { paddingBottom }]}>
-      <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
-        <WelcomeIllustration height={isTallScreen ? 182 : 96} />
+      <ScrollView
+        tabIndex={0}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, isShortScreen && styles.compactContent]}
+      >
+        <WelcomeIllustration height={isShortScreen ? 80 : 182} />
         <View style={styles.heading}>
-          <AppText role="heading" variant={isTallScreen ? 'display' : 'title'} align="center">
+          <AppText role="heading" variant={isShortScreen ? 'title' : 'display'} align="center">
             {t('boxes.welcome.title')}
           </AppText>
           <AppText variant="bodySmall" color="textMuted" align="center">
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center' },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.card, paddingHorizontal: 30, paddingVertical: spacing.screen },
+  compactContent: { gap: 8, paddingHorizontal: spacing.screen, paddingVertical: 8 },
   heading: { gap: 6, marginVertical: 6 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
   featureText: { flex: 1 },
