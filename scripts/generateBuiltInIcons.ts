@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import type { BuiltInIcon } from '../src/matching/builtInIcons';
 import { computeReferenceHash } from '../src/matching/visualHash';
 import { readIconPaths } from './builtInIcons/readIconPaths';

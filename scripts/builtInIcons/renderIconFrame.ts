@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import { ICON_VIEW_BOX_SIZE } from '../../src/matching/builtInIcons';
 import { FRAME_SIZE_PX, type GrayscaleFrame } from '../../src/matching/visualHash';
 

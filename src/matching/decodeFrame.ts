@@ -1,5 +1,4 @@
 import { decode, toRGBA8 } from 'upng-js';
-
 import { downscaleFrame, type GrayscaleFrame } from './visual/frame';
 
 /** Decodes a base64 PNG to a frame whose longer side is at most FRAME_SIZE_PX. */

@@ -1,5 +1,4 @@
 import { distance as computeLevenshteinDistance } from 'fastest-levenshtein';
-
 import { countBits } from './countBits';
 
 export const MIN_TEXT_SIMILARITY = 0.75;
