@@ -163,4 +163,23 @@ describe('a device that was away for 45 days', () => {
 
     await expectImagesIntact(phone, boxId);
   });
+
+  it('keeps a box that is edited during the pull', async () => {
+    const { phone, tablet, boxId } = await deleteSpaceAndPurge();
+    const editShelf = () => editBox(tablet, boxId, { shelf: 'Floor' });
+    tablet.transport.interceptOnce(PULL, runBeforeRequest(editShelf), 2);
+
+    await runCycles(tablet, phone);
+
+    await expectImagesIntact(phone, boxId);
+  });
+
+  it('sends an unsent Location together with its Space', async () => {
+    const { phone, tablet } = await deleteSpaceAndPurge();
+    await seedLocation(tablet, { name: 'Loft' });
+
+    await runCycles(tablet, phone);
+
+    expect(await listLocations(phone)).toContainEqual(expect.objectContaining({ name: 'Loft' }));
+  });
 });
