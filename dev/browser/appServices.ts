@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '../../src/services/appServices';
+import { createDeviceDocumentPicker } from '../../src/services/device/documentPicker';
 import { createDeviceNetwork } from '../../src/services/device/network';
 import { createDevicePhotoPicker } from '../../src/services/device/photoPicker';
 import { createDeviceQrCodeReader } from '../../src/services/device/qrCodeReader';
@@ -29,6 +30,7 @@ export async function createBrowserServices(
     fileStorage: await createBrowserFileStorage(),
     imageEncoder: createBrowserImageEncoder(),
     photoPicker: createDevicePhotoPicker(),
+    documentPicker: createDeviceDocumentPicker(),
     camera: createBrowserCamera(),
     frameExtractor: createBrowserFrameExtractor(),
     qrCodeReader: createDeviceQrCodeReader(),

@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../database/sqlConnection';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
+import type { DocumentPicker } from './documentPicker';
 import type { FileSharer } from './fileSharer';
 import type { FileStorage } from './fileStorage';
 import type { FrameExtractor } from './frameExtractor';
@@ -24,6 +25,7 @@ export interface AppServices {
   fileStorage: FileStorage;
   imageEncoder: ImageEncoder;
   photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
   camera: Camera;
   frameExtractor: FrameExtractor;
   qrCodeReader: QrCodeReader;

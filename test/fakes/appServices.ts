@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppServices } from '../../src/services/appServices';
 import { createFakeBilling } from './billing';
 import { createFakeCamera } from './camera';
+import { createFakeDocumentPicker } from './documentPicker';
 import { createFakeFileSharer } from './fileSharer';
 import { createFakeFileStorage } from './fileStorage';
 import { createFakeFrameExtractor } from './frameExtractor';
@@ -36,6 +37,7 @@ export function createFakeServices() {
     fileStorage,
     imageEncoder: createFakeImageEncoder(fileStorage),
     photoPicker: createFakePhotoPicker(fileStorage),
+    documentPicker: createFakeDocumentPicker(fileStorage),
     camera: createFakeCamera(),
     frameExtractor: createFakeFrameExtractor(fileStorage),
     qrCodeReader: createFakeQrCodeReader(),

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../appServices';
 import { createDeviceBilling } from './billing';
 import { createDeviceCamera } from './camera';
+import { createDeviceDocumentPicker } from './documentPicker';
 import { createDeviceFileSharer } from './fileSharer';
 import { createDeviceFileStorage } from './fileStorage';
 import { createDeviceFrameExtractor } from './frameExtractor';
@@ -28,6 +29,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     fileStorage,
     imageEncoder: createDeviceImageEncoder(),
     photoPicker: createDevicePhotoPicker(),
+    documentPicker: createDeviceDocumentPicker(),
     camera: createDeviceCamera(),
     frameExtractor: createDeviceFrameExtractor(fileStorage),
     qrCodeReader: createDeviceQrCodeReader(),
