@@ -8,6 +8,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { createQueryClient } from './src/hooks/createQueryClient';
 import { DatabaseProvider } from './src/hooks/DatabaseProvider';
 import { PreferencesProvider } from './src/hooks/PreferencesProvider';
+import { SyncProvider } from './src/hooks/SyncProvider';
 import { LanguageProvider } from './src/i18n/LanguageProvider';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
 import { EntitlementProvider } from './src/pro/EntitlementProvider';
@@ -54,7 +55,9 @@ function AppContent() {
     <QueryClientProvider client={queryClient}>
       <EntitlementProvider>
         <DatabaseProvider renderError={(retry) => <DatabaseErrorScreen onRetry={retry} />}>
-          <NavigationRoot />
+          <SyncProvider>
+            <NavigationRoot />
+          </SyncProvider>
         </DatabaseProvider>
       </EntitlementProvider>
     </QueryClientProvider>

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { useBoxQuery } from '../../../hooks/useBoxes';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { ConflictNotice } from '../../account/ConflictNotice';
 import { RecordFallbackScreen } from '../RecordFallbackScreen';
 import { useBoxDeletion } from '../useBoxDeletion';
 import { BoxDetailLayout } from './BoxDetailLayout';
@@ -60,6 +61,7 @@ export function BoxDetailScreen({ route, navigation }: StackScreenProps<'BoxDeta
         {box.name}
       </AppText>
       <LocationCard box={box} />
+      <ConflictNotice boxId={boxId} />
       {!box.label && (
         <Notice
           tone="highlight"

@@ -11,6 +11,7 @@ import { applyOpacity } from '../../../theme/palette';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/ThemeProvider';
 import type { Location, Space } from '../../../types/records';
+import { SyncStoppedBanner } from '../../account/SyncStoppedBanner';
 import { FreeBoxUsage } from '../../pro/FreeBoxUsage';
 import { BoxList } from './BoxList';
 import { LocationChips } from './LocationChips';
@@ -86,6 +87,7 @@ export function SpaceHome({ space }: Props) {
         selection={selection}
         header={
           <View style={styles.notices}>
+            <SyncStoppedBanner />
             <FreeBoxUsage />
           </View>
         }
