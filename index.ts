@@ -5,11 +5,8 @@ import { App } from './App';
 import { createDeviceServices } from './src/services/device/appServices';
 import { installErrorRedaction } from './src/utils/errorRedaction';
 
-const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
-
 installErrorRedaction(ErrorUtils);
 
-const services = createDeviceServices(apiBaseUrl);
+const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL ?? '');
 
 registerRootComponent(() => createElement(App, { services }));

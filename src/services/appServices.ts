@@ -38,6 +38,7 @@ export interface AppServices {
   haptics: Haptics;
   network: Network;
   fetch: typeof fetch;
+  /** Empty in a build without a server address. */
   apiBaseUrl: string;
   /** Returns a random lower-case UUID. */
   generateId(): string;
