@@ -1,32 +1,55 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 
 import { lockUser, updateUser } from '../account/queries.js';
-import { runTransaction, type Database, type Transaction } from '../database/database.js';
+import {
+  matchesAnyUuid,
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../database/database.js';
 import { records } from '../database/schema.js';
 import { TOMBSTONE_RETENTION_MS } from '../limits.js';
 
-/** A Space or Location tombstone stays for as long as it has a live child or grandchild. */
-function isPurgeable(now: number) {
-  return sql`${records.deleted}
-    and ${records.serverTimestamp} <= ${(now - TOMBSTONE_RETENTION_MS) * 1000}
-    and not exists (
-      select from ${records} as child
-      where child.user_id = ${records.userId} and child.parent_id = ${records.id}
-        and (not child.deleted or exists (
-          select from ${records} as grandchild
-          where grandchild.user_id = child.user_id and grandchild.parent_id = child.id
-            and not grandchild.deleted
-        ))
-    )`;
+function isExpiredTombstone(now: number) {
+  const cutoffTimestamp = (now - TOMBSTONE_RETENTION_MS) * 1000;
+  return sql`${records.deleted} and ${records.serverTimestamp} <= ${cutoffTimestamp}`;
+}
+
+/**
+ * Returns the ids of the Spaces and Locations that hold a live box or Location. As a self-join
+ * this is quadratic for an account that has grown since the table's statistics were collected.
+ */
+async function listOccupiedContainerIds(transaction: Transaction, userId: string) {
+  async function listParentIds(...conditions: SQL[]) {
+    const rows = await transaction
+      .selectDistinct({ parentId: records.parentId })
+      .from(records)
+      .where(and(eq(records.userId, userId), ...conditions));
+    return rows.flatMap((row) => row.parentId ?? []);
+  }
+
+  const parentIds = await listParentIds(
+    inArray(records.type, ['box', 'location']),
+    not(records.deleted),
+  );
+  const grandparentIds = await listParentIds(matchesAnyUuid(records.id, parentIds));
+  return [...parentIds, ...grandparentIds];
 }
 
 async function purgeUserTombstones(transaction: Transaction, userId: string, now: number) {
   const user = await lockUser(transaction, userId);
   if (!user) return;
 
+  const retainedIds = await listOccupiedContainerIds(transaction, userId);
   const purgedRows = await transaction
     .delete(records)
-    .where(and(eq(records.userId, userId), isPurgeable(now)))
+    .where(
+      and(
+        eq(records.userId, userId),
+        isExpiredTombstone(now),
+        not(matchesAnyUuid(records.id, retainedIds)),
+      ),
+    )
     .returning({ serverTimestamp: records.serverTimestamp });
   await updateUser(transaction, userId, {
     recordCount: user.recordCount - purgedRows.length,
@@ -45,7 +68,7 @@ export async function purgeTombstones(
   const rows = await database
     .selectDistinct({ userId: records.userId })
     .from(records)
-    .where(isPurgeable(now));
+    .where(isExpiredTombstone(now));
   for (const { userId } of rows) {
     if (signal?.aborted) return;
     await runTransaction(database, (transaction) => purgeUserTombstones(transaction, userId, now));

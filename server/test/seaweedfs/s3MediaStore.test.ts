@@ -13,19 +13,17 @@ let seaweedFs;
 async function openStore(overrides = {}) {
   const config = { ...seaweedFs.config, S3_BUCKET: `media-${randomUUID()}` };
   await createS3Client(config).send(new CreateBucketCommand({ Bucket: config.S3_BUCKET }));
-
-  // The first write allocates the bucket's volumes. Concurrent first writes stall in SeaweedFS.
-  const store = createS3MediaStore(config);
-  const key = randomUUID();
-  await store.putObject(key, createJpeg());
-  await store.deleteObject(key);
-
   return createS3MediaStore({ ...config, ...overrides });
 }
 
 beforeAll(async () => {
   seaweedFs = await startSeaweedFs();
-  await vi.waitFor(openStore, { timeout: 110_000, interval: 500 });
+  const waitOptions = { timeout: 55_000, interval: 500 };
+  const store = await vi.waitFor(openStore, waitOptions);
+
+  // The gateway accepts requests some seconds before SeaweedFS completes concurrent writes.
+  const writeObject = () => store.putObject(randomUUID(), createJpeg());
+  await vi.waitFor(() => Promise.all(Array.from({ length: 5 }, writeObject)), waitOptions);
 });
 
 afterAll(() => seaweedFs?.stop());
