@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
-async function openPaywall(page: Page, settingsButtonName = 'Get Whichbox Pro') {
+async function navigateToPaywall(page: Page, settingsButtonName = 'Get Whichbox Pro') {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: settingsButtonName }).click();
   await page.getByText('Unlimited boxes and Spaces').waitFor();
 }
 
 async function pressPaywallButton(page: Page, name: string) {
-  await openPaywall(page);
-  await page.getByRole('button', { name, exact: true }).click();
+  await navigateToPaywall(page);
+  await pressButton(page, name);
 }
 
 export const states: ScreenState[] = [
@@ -22,7 +23,7 @@ export const states: ScreenState[] = [
     name: 'paywall',
     parameters: { sample: 'free' },
     async reach({ page }) {
-      await page.getByRole('button', { name: 'Add Box' }).click();
+      await pressButton(page, 'Add Box');
       await page.getByText('3-day free trial').waitFor();
     },
   },
@@ -30,20 +31,20 @@ export const states: ScreenState[] = [
     name: 'paywall-without-trial',
     parameters: { entitlement: 'trialUsed' },
     async reach({ page }) {
-      await openPaywall(page, 'Export CSV');
+      await navigateToPaywall(page, 'Export CSV');
       await page.getByRole('radio', { name: 'Lifetime' }).click();
     },
   },
   {
     name: 'paywall-loading',
     parameters: { store: 'unresponsive' },
-    reach: ({ page }) => openPaywall(page, 'Import CSV'),
+    reach: ({ page }) => navigateToPaywall(page, 'Import CSV'),
   },
   {
     name: 'paywall-store-unavailable',
     parameters: { store: 'offline' },
     async reach({ page }) {
-      await openPaywall(page);
+      await navigateToPaywall(page);
       await page.getByText('The store is unavailable').waitFor();
     },
   },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getRecordCounts } from '../../../src/database/recordCounts';
 import { seedBox, seedLocation, seedSpace } from '../../factories';
 import { renderApp } from '../../renderApp';
+import { fillField, pressButtons, pressControl } from '../../support/controls';
 
 const BOX_LIMIT_HEADLINE = 'Room for every box';
 
@@ -20,67 +21,61 @@ function renderWithBoxes(boxCount, entitlement = 'free') {
   return renderApp({ entitlement, seed });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function enterNewBox(user) {
-  await pressButton(user, 'Add Box');
-  await user.paste(await screen.findByLabelText('Name'), 'Ski boots');
-  await user.paste(screen.getByLabelText('Shelf'), 'Rack B');
+async function enterNewBox() {
+  await pressButtons('Add Box');
+  await fillField('Name', 'Ski boots');
+  await fillField('Shelf', 'Rack B');
 }
 
 describe('box limit', () => {
   it('opens the Paywall instead of creating a sixth box', async () => {
-    const { user, context } = await renderWithBoxes(5);
+    const { context } = await renderWithBoxes(5);
 
-    await pressButton(user, 'Add Box');
+    await pressButtons('Add Box');
     expect(await screen.findByText(BOX_LIMIT_HEADLINE)).toBeOnTheScreen();
 
-    await pressButton(user, 'Close');
+    await pressButtons('Close');
     expect(screen.queryByText('New box')).toBeNull();
     expect(await getRecordCounts(context)).toMatchObject({ boxCount: 5 });
   });
 
   it('continues to the Box Editor after a purchase', async () => {
-    const { user } = await renderWithBoxes(5);
-    await pressButton(user, 'Add Box');
+    await renderWithBoxes(5);
+    await pressButtons('Add Box');
 
-    await pressButton(user, 'Buy Annual');
-    await pressButton(user, 'Continue');
+    await pressButtons('Buy Annual', 'Continue');
 
     expect(await screen.findByText('New box')).toBeOnTheScreen();
   });
 
   it('saves the draft after a purchase that Save required', async () => {
-    const { user, context } = await renderWithBoxes(4);
-    await enterNewBox(user);
+    const { context } = await renderWithBoxes(4);
+    await enterNewBox();
     await seedBox(context);
-    await pressButton(user, 'Save');
+    await pressButtons('Save');
 
-    await pressButton(user, 'Buy Annual');
-    await pressButton(user, 'Continue');
+    await pressButtons('Buy Annual', 'Continue');
 
     expect(await screen.findByRole('heading', { name: 'Ski boots' })).toBeOnTheScreen();
     expect(screen.getByText(/Garage › Rack B/)).toBeOnTheScreen();
   });
 
   it('keeps the draft when the Paywall closes without a purchase', async () => {
-    const { user, context } = await renderWithBoxes(4);
-    await enterNewBox(user);
+    const { context } = await renderWithBoxes(4);
+    await enterNewBox();
     await seedBox(context);
-    await pressButton(user, 'Save');
+    await pressButtons('Save');
     await screen.findByText(BOX_LIMIT_HEADLINE);
 
-    await pressButton(user, 'Close');
+    await pressButtons('Close');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ski boots');
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
   it('creates only the fifth box from two simultaneous saves', async () => {
-    const { user, context } = await renderWithBoxes(4);
-    await enterNewBox(user);
+    const { context } = await renderWithBoxes(4);
+    await enterNewBox();
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
@@ -94,10 +89,9 @@ describe('box limit', () => {
 });
 
 it('opens the Paywall for a second Space', async () => {
-  const { user } = await renderWithBoxes(1);
+  await renderWithBoxes(1);
 
-  await pressButton(user, /switch Space/);
-  await pressButton(user, /New Space/);
+  await pressButtons(/switch Space/, /New Space/);
 
   expect(await screen.findByText('A Space for every place')).toBeOnTheScreen();
 });
@@ -132,33 +126,32 @@ describe('after Pro expires with 2 Spaces and 12 boxes', () => {
     return renderApp({ services, entitlement: 'expired' });
   }
 
-  async function switchSpace(user, spaceName) {
-    await pressButton(user, /switch Space/);
-    await user.press(await screen.findByRole('radio', { name: new RegExp(spaceName) }));
+  async function switchSpace(spaceName) {
+    await pressButtons(/switch Space/);
+    await pressControl('radio', new RegExp(spaceName));
   }
 
   it.each(Object.entries(BOX_NAMES_BY_SPACE))(
     'opens and edits every box in %s',
     async (spaceName, boxNames) => {
-      const { user } = await relaunchAfterExpiry();
-      await switchSpace(user, spaceName);
+      await relaunchAfterExpiry();
+      await switchSpace(spaceName);
 
       for (const boxName of boxNames) {
-        await user.press(await screen.findByText(boxName));
-        await pressButton(user, 'Edit');
-        await user.paste(await screen.findByLabelText('Notes'), 'Checked in May');
-        await pressButton(user, 'Save');
+        await pressButtons(new RegExp(boxName), 'Edit');
+        await fillField('Notes', 'Checked in May');
+        await pressButtons('Save');
 
         expect(await screen.findByText('Checked in May')).toBeOnTheScreen();
-        await pressButton(user, 'Back');
+        await pressButtons('Back');
       }
     },
   );
 
   it('opens the Paywall on Add Box', async () => {
-    const { user } = await relaunchAfterExpiry();
+    await relaunchAfterExpiry();
 
-    await pressButton(user, 'Add Box');
+    await pressButtons('Add Box');
 
     expect(await screen.findByText(BOX_LIMIT_HEADLINE)).toBeOnTheScreen();
   });

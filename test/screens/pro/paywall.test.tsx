@@ -1,20 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../fakes/billing';
 import { renderApp } from '../../renderApp';
+import { pressButtons, pressControl } from '../../support/controls';
 
-async function openPaywall(billingOptions = {}) {
+async function renderPaywall(billingOptions = {}) {
   const billing = createFakeBilling(billingOptions);
-  const { user } = await renderApp({ services: { billing } });
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await pressButton(/Get Whichbox Pro/);
+  await renderApp({ services: { billing } });
+  await pressControl('tab', 'Settings');
+  await pressButtons(/Get Whichbox Pro/);
   await screen.findByText('Do more with Pro');
-  return { user, billing, pressButton };
+  return { billing };
 }
 
 describe('plans', () => {
   it('lists the three plans at the store’s prices', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     expect(await screen.findByRole('radio', { name: /Annual/ })).toHaveTextContent(/\$14\.99/);
     expect(screen.getByRole('radio', { name: /Monthly/ })).toHaveTextContent(/\$2\.49/);
@@ -22,7 +22,7 @@ describe('plans', () => {
   });
 
   it('shows the trial badge on Annual only', async () => {
-    await openPaywall();
+    await renderPaywall();
 
     expect(await screen.findByRole('radio', { name: /3-day free trial/ })).toHaveTextContent(
       /Annual/,
@@ -30,32 +30,32 @@ describe('plans', () => {
   });
 
   it('does not mention a trial to an ineligible account', async () => {
-    await openPaywall({ scenario: 'trialUsed' });
+    await renderPaywall({ scenario: 'trialUsed' });
 
     await screen.findByText(/^\$14\.99 a year/);
     expect(screen.queryByText(/free trial|Free for/)).toBeNull();
   });
 
   it('shows the renewal terms of the selected plan', async () => {
-    const { user } = await openPaywall();
+    await renderPaywall();
 
-    await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
+    await pressControl('radio', /Monthly/);
 
     expect(screen.getByText(/^\$2\.49 a month, renewing automatically/)).toBeOnTheScreen();
   });
 
   it('disables Buy while the prices load', async () => {
-    await openPaywall({ behavior: 'unresponsive' });
+    await renderPaywall({ behavior: 'unresponsive' });
 
     expect(screen.getByRole('button', { name: 'Buy Annual' })).toBeDisabled();
   });
 
   it('loads the prices on Retry after the store was unavailable', async () => {
-    const { billing, pressButton } = await openPaywall({ behavior: 'offline' });
+    const { billing } = await renderPaywall({ behavior: 'offline' });
     await screen.findByText('The store is unavailable');
     billing.setBehavior('succeed');
 
-    await pressButton('Retry');
+    await pressButtons('Retry');
 
     expect(await screen.findByText('$14.99')).toBeOnTheScreen();
   });
@@ -63,27 +63,26 @@ describe('plans', () => {
 
 describe('Buy', () => {
   it('activates the selected plan', async () => {
-    const { user, pressButton } = await openPaywall();
-    await user.press(await screen.findByRole('radio', { name: /Lifetime/ }));
+    await renderPaywall();
+    await pressControl('radio', /Lifetime/);
 
-    await pressButton('Buy Lifetime');
-    await pressButton('Continue');
+    await pressButtons('Buy Lifetime', 'Continue');
 
     expect(await screen.findByText('Lifetime · nothing to renew')).toBeOnTheScreen();
   });
 
   it('shows no error for a cancelled purchase', async () => {
-    const { pressButton } = await openPaywall({ behavior: 'cancel' });
+    await renderPaywall({ behavior: 'cancel' });
 
-    await pressButton('Buy Annual');
+    await pressButtons('Buy Annual');
 
     expect(screen.getByRole('button', { name: 'Buy Annual' })).toBeEnabled();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('activates Pro once the store confirms a pending purchase', async () => {
-    const { billing, pressButton } = await openPaywall({ behavior: 'pending' });
-    await pressButton('Buy Annual');
+    const { billing } = await renderPaywall({ behavior: 'pending' });
+    await pressButtons('Buy Annual');
     await screen.findByText(/waiting for approval or payment/);
 
     await act(async () => billing.setScenario('annual'));
@@ -92,29 +91,29 @@ describe('Buy', () => {
   });
 
   it('shows an error and stays free when the store declines', async () => {
-    const { pressButton } = await openPaywall({ behavior: 'decline' });
+    await renderPaywall({ behavior: 'decline' });
 
-    await pressButton('Buy Annual');
+    await pressButtons('Buy Annual');
     expect(await screen.findByRole('alert')).toHaveTextContent(/The purchase didn’t go through/);
 
-    await pressButton('Close');
+    await pressButtons('Close');
     expect(await screen.findByText('Get Whichbox Pro')).toBeOnTheScreen();
   });
 });
 
 describe('Restore', () => {
   it('activates a purchase made on another device', async () => {
-    const { pressButton } = await openPaywall({ scenario: 'restorable' });
+    await renderPaywall({ scenario: 'restorable' });
 
-    await pressButton('Restore');
+    await pressButtons('Restore');
 
     expect(await screen.findByText('Welcome to Pro')).toBeOnTheScreen();
   });
 
   it('reports that there is nothing to restore', async () => {
-    const { pressButton } = await openPaywall();
+    await renderPaywall();
 
-    await pressButton('Restore');
+    await pressButtons('Restore');
 
     expect(await screen.findByText(/Nothing to restore/)).toBeOnTheScreen();
   });
@@ -124,9 +123,9 @@ it.each([
   ['Privacy', 'Google ML Kit'],
   ['Terms', 'Renewing and cancelling'],
 ])('opens %s', async (linkName, expectedHeading) => {
-  const { user } = await openPaywall();
+  await renderPaywall();
 
-  await user.press(screen.getByRole('link', { name: linkName }));
+  await pressControl('link', linkName);
 
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });

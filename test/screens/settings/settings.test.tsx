@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { darkPalette, lightPalette } from '../../../src/theme/palette';
 import { renderApp } from '../../renderApp';
+import { pressButtons, pressControl } from '../../support/controls';
 
-async function openSettings(options = {}) {
-  const { user, services } = await renderApp(options);
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  return { user, services, pressButton };
+async function renderSettings(options = {}) {
+  const { services } = await renderApp(options);
+  await pressControl('tab', 'Settings');
+  return { services };
 }
 
 describe('Pro card', () => {
@@ -19,26 +19,26 @@ describe('Pro card', () => {
     ['lifetime', /^Lifetime/],
     ['expired', /Your boxes are all still here/],
   ])('describes the %s entitlement', async (entitlement, expectedStatus) => {
-    await openSettings({ entitlement });
+    await renderSettings({ entitlement });
 
     expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
   });
 
   it('opens the store’s subscription page', async () => {
-    const { services, pressButton } = await openSettings({ entitlement: 'annual' });
+    const { services } = await renderSettings({ entitlement: 'annual' });
     const openUrl = jest.spyOn(services.linking, 'openUrl');
 
-    await pressButton(/Manage subscription/);
+    await pressButtons(/Manage subscription/);
 
     expect(openUrl).toHaveBeenCalledWith(services.billing.manageSubscriptionUrl);
   });
 
   it('shows the cached entitlement after a relaunch with the store unreachable', async () => {
-    const { services } = await openSettings({ entitlement: 'lifetime' });
+    const { services } = await renderSettings({ entitlement: 'lifetime' });
     screen.unmount();
     services.billing.setBehavior('offline');
 
-    await openSettings({ services });
+    await renderSettings({ services });
 
     expect(await screen.findByText('Lifetime · nothing to renew')).toBeOnTheScreen();
   });
@@ -46,18 +46,18 @@ describe('Pro card', () => {
 
 describe('Restore purchases', () => {
   it('activates a purchase made on another device', async () => {
-    const { pressButton } = await openSettings({ entitlement: 'restorable' });
+    await renderSettings({ entitlement: 'restorable' });
 
-    await pressButton(/Restore purchases/);
+    await pressButtons(/Restore purchases/);
 
     expect(await screen.findByText('Lifetime · nothing to renew')).toBeOnTheScreen();
   });
 
   it('keeps Pro when the store fails', async () => {
-    const { services, pressButton } = await openSettings({ entitlement: 'annual' });
+    const { services } = await renderSettings({ entitlement: 'annual' });
     services.billing.setBehavior('offline');
 
-    await pressButton(/Restore purchases/);
+    await pressButtons(/Restore purchases/);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t reach the store/);
     expect(screen.getByText(/^Annual · renews/)).toBeOnTheScreen();
@@ -69,9 +69,9 @@ describe.each([
   ['Import CSV', 'Bring your list along'],
 ])('%s', (title, paywallHeadline) => {
   it('opens the Paywall without Pro', async () => {
-    const { pressButton } = await openSettings();
+    await renderSettings();
 
-    await pressButton(new RegExp(title));
+    await pressButtons(new RegExp(title));
 
     expect(await screen.findByRole('heading', { name: paywallHeadline })).toBeOnTheScreen();
   });
@@ -82,9 +82,9 @@ describe('appearance', () => {
     ['Dark', darkPalette],
     ['Light', lightPalette],
   ])('applies the %s theme', async (name, expectedPalette) => {
-    const { user } = await openSettings();
+    await renderSettings();
 
-    await user.press(await screen.findByRole('radio', { name }));
+    await pressControl('radio', name);
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: expectedPalette.text,
@@ -92,10 +92,10 @@ describe('appearance', () => {
   });
 
   it('applies the selected language', async () => {
-    const { user, pressButton } = await openSettings();
+    await renderSettings();
 
-    await pressButton(/Language/);
-    await user.press(await screen.findByRole('radio', { name: /Deutsch/ }));
+    await pressButtons(/Language/);
+    await pressControl('radio', /Deutsch/);
 
     expect(await screen.findByText('Käufe wiederherstellen')).toBeOnTheScreen();
   });
