@@ -3,6 +3,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { TabTitle } from '../../components/TabTitle';
 import { useTabBarClearance } from '../../navigation/tabBarMetrics';
+import { SyncSettingsSection } from '../account/SyncSettingsSection';
 import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <TabTitle title={t('common.tabs.Settings')} />
       <ScreenBody contentStyle={{ paddingBottom }}>
         <ProCard />
+        <SyncSettingsSection />
         <DataSection />
         <AppearanceSection />
         <AboutSection />
