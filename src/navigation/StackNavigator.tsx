@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { LocationEditorScreen } from '../screens/boxes/containers/LocationEditorScreen';
 import { SpaceEditorScreen } from '../screens/boxes/containers/SpaceEditorScreen';
 import { BoxDetailScreen } from '../screens/boxes/detail/BoxDetailScreen';
@@ -23,6 +24,7 @@ export function StackNavigator() {
       <Stack.Screen name="BoxDetail" component={BoxDetailScreen} />
       <Stack.Screen name="ShowLabel" component={ShowLabelScreen} />
       <Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen
