@@ -5,8 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { useIsSyncAvailable, useSyncSettingsQuery } from '../../../hooks/useSync';
 import { useTabBarClearance } from '../../../navigation/tabBarMetrics';
 import { spacing } from '../../../theme/metrics';
+import { useSyncActions } from '../../account/useSyncActions';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const FEATURES = [
@@ -21,6 +23,9 @@ export function Welcome() {
   const navigation = useNavigation();
   const paddingBottom = useTabBarClearance();
   const isShortScreen = useIsShortScreen();
+  const { setUpSync } = useSyncActions();
+  const { data: syncSettings } = useSyncSettingsQuery();
+  const canOfferSync = useIsSyncAvailable() && !syncSettings?.enabled;
 
   return (
     <View style={[styles.container, { paddingBottom }]}>
@@ -50,11 +55,15 @@ export function Welcome() {
           </View>
         ))}
       </ScrollView>
-      <Button
-        label={t('boxes.welcome.createSpace')}
-        onPress={() => navigation.navigate('SpaceEditor', {})}
-        style={styles.button}
-      />
+      <View style={styles.actions}>
+        <Button
+          label={t('boxes.welcome.createSpace')}
+          onPress={() => navigation.navigate('SpaceEditor', {})}
+        />
+        {canOfferSync && (
+          <Button variant="text" label={t('boxes.welcome.turnOnSync')} onPress={setUpSync} />
+        )}
+      </View>
     </View>
   );
 }
@@ -67,5 +76,5 @@ const styles = StyleSheet.create({
   heading: { gap: 6, marginVertical: 6 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
   featureText: { flex: 1 },
-  button: { marginHorizontal: 30, marginTop: 8 },
+  actions: { gap: 4, paddingHorizontal: spacing.screen, paddingTop: 8 },
 });
