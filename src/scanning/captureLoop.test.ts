@@ -1,7 +1,7 @@
 import {
   createScanningFakes,
   PREVIEW_GEOMETRY,
-  renderIconFrame,
+  renderIconPng,
   waitForMs,
 } from '../../test/support/scanning';
 import {
@@ -28,7 +28,7 @@ let fakes;
 
 beforeEach(async () => {
   fakes = createScanningFakes();
-  fakes.frameExtractor.setPngBase64(await renderIconFrame('paw'));
+  fakes.frameExtractor.setPngBase64(await renderIconPng('paw'));
   fakes.textRecognizer.setLines(['KITCHEN 2']);
   jest.useFakeTimers();
 });
@@ -85,7 +85,7 @@ test('idles for the capture interval after a slow frame', async () => {
 });
 
 test('reports a sideways shape once two consecutive frames agree', async () => {
-  fakes.frameExtractor.setPngBase64(await renderIconFrame('paw', 90));
+  fakes.frameExtractor.setPngBase64(await renderIconPng('paw', 90));
   const { boxIdsByFrame } = startLoop();
   await jest.advanceTimersByTimeAsync(CAPTURE_INTERVAL_MS);
 

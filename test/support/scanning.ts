@@ -1,10 +1,6 @@
 import sharp from 'sharp';
-import {
-  BUILT_IN_ICONS,
-  ICON_VIEW_BOX_SIZE,
-  type BuiltInIconKey,
-} from '../../src/matching/builtInIcons';
-import { FRAME_SIZE_PX } from '../../src/matching/visualHash';
+import { BUILT_IN_ICONS, type BuiltInIconKey } from '../../src/matching/builtInIcons';
+import { renderIconFrame } from '../../scripts/builtInIcons/renderIconFrame';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeFileStorage } from '../fakes/fileStorage';
 import { createFakeFrameExtractor } from '../fakes/frameExtractor';
@@ -30,15 +26,11 @@ export function waitForMs(durationMs: number): Promise<void> {
 }
 
 /** Returns the base64 PNG of a camera frame that shows a printed icon. */
-export async function renderIconFrame(iconKey: BuiltInIconKey, angleDegrees = 0): Promise<string> {
-  const margin = ICON_VIEW_BOX_SIZE / 4;
-  const side = ICON_VIEW_BOX_SIZE + 2 * margin;
-  const paths = BUILT_IN_ICONS[iconKey].paths.map((path) => `<path d="${path}"/>`).join('');
-  const svg = `<svg viewBox="${-margin} ${-margin} ${side} ${side}">${paths}</svg>`;
-  const png = await sharp(Buffer.from(svg))
-    .rotate(angleDegrees)
-    .resize(FRAME_SIZE_PX)
-    .flatten({ background: 'white' })
+export async function renderIconPng(iconKey: BuiltInIconKey, angleDegrees = 0): Promise<string> {
+  const { pixels, width, height } = await renderIconFrame(BUILT_IN_ICONS[iconKey].paths, {
+    angleDegrees,
+  });
+  const png = await sharp(Buffer.from(pixels), { raw: { width, height, channels: 1 } })
     .png()
     .toBuffer();
   return png.toString('base64');

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
 import { FrostedPill } from '../../components/FrostedPill';
 import { IconButton } from '../../components/IconButton';
 import { useIsLibraryDenied } from '../../hooks/useIsLibraryDenied';
+import { StatusChip } from './StatusChip';
 import type { CameraController } from './useCameraController';
 
 interface Props {
@@ -17,7 +19,19 @@ export function CameraToolbar({ controller, isBusy, onPickPhoto, onType }: Props
   const { t } = useTranslation();
   const isLibraryDenied = useIsLibraryDenied();
   const { isTorchOn, problem } = controller;
-  if (isLibraryDenied && !onType && problem) return null;
+
+  // Without the camera these are the only inputs, so their labels are spelled out.
+  if (problem) {
+    if (isBusy) return <StatusChip label={t('scan.readingPhoto')} isBusy />;
+    return (
+      <View role="toolbar" style={styles.chips}>
+        {!isLibraryDenied && (
+          <Chip icon="image-outline" label={t('scan.toolbar.pickPhoto')} onPress={onPickPhoto} />
+        )}
+        {onType && <Chip icon="create-outline" label={t('scan.toolbar.type')} onPress={onType} />}
+      </View>
+    );
+  }
 
   return (
     <FrostedPill role="toolbar" style={styles.toolbar}>
@@ -39,19 +53,18 @@ export function CameraToolbar({ controller, isBusy, onPickPhoto, onType }: Props
           onPress={onType}
         />
       )}
-      {!problem && (
-        <IconButton
-          icon={isTorchOn ? 'flash' : 'flash-outline'}
-          label={t(isTorchOn ? 'scan.toolbar.torchOff' : 'scan.toolbar.torchOn')}
-          color={isTorchOn ? 'highlightText' : 'text'}
-          variant="plain"
-          onPress={() => controller.setIsTorchOn(!isTorchOn)}
-        />
-      )}
+      <IconButton
+        icon={isTorchOn ? 'flash' : 'flash-outline'}
+        label={t(isTorchOn ? 'scan.toolbar.torchOff' : 'scan.toolbar.torchOn')}
+        color={isTorchOn ? 'highlightText' : 'text'}
+        variant="plain"
+        onPress={() => controller.setIsTorchOn(!isTorchOn)}
+      />
     </FrostedPill>
   );
 }
 
 const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
   toolbar: { gap: 12, paddingHorizontal: 18, paddingVertical: 1 },
 });

@@ -75,6 +75,6 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: spacing.screen,
       paddingTop: 16,
     },
-    footer: { alignItems: 'center', paddingTop: 4, pointerEvents: 'box-none' },
+    footer: { alignItems: 'center', gap: 14, paddingTop: 4, pointerEvents: 'box-none' },
   });
 }

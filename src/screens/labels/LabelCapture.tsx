@@ -24,8 +24,8 @@ interface Props {
 export function LabelCapture({ method, onCapture, onClose }: Props) {
   const { t } = useTranslation();
   const camera = useCameraController({
-    headerHeight: MIN_TOUCH_TARGET_SIZE,
-    controlsHeight: 270,
+    headerHeight: 52,
+    controlsHeight: 262,
     bottomInset: useBottomInset(),
   });
   const { isReading, failure, captureLabel, pickLabelPhoto } = useLabelCapture(method, onCapture);
@@ -85,5 +85,5 @@ export function LabelCapture({ method, onCapture, onClose }: Props) {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingRight: MIN_TOUCH_TARGET_SIZE },
-  title: { flex: 1 },
+  title: { flex: 1, marginHorizontal: 8 },
 });

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import type { CapturedLabel } from '../../scanning/labelRegistration';
 import { LABEL_METHODS, type BoxSummary } from '../../types/records';
-import { WriteErrorNotice } from '../boxes/WriteErrorNotice';
+import { WriteErrorNotice } from '../WriteErrorNotice';
 import { LabelCapture } from './LabelCapture';
 import { QrLabelPanel } from './QrLabelPanel';
 import { TextLabelPanel } from './TextLabelPanel';
@@ -66,7 +66,7 @@ export function LabelEditor({ box }: Props) {
           label={t('labels.method')}
           options={LABEL_METHODS.map((value) => ({ value, label: t(`labels.methods.${value}`) }))}
           value={method}
-          onChange={draft.setMethod}
+          onChange={draft.selectMethod}
         />
         {method === 'qr' && <QrLabelPanel box={box} />}
         {method === 'visual' && <VisualLabelPanel {...panelProps} />}

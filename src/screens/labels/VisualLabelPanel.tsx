@@ -41,13 +41,13 @@ export function VisualLabelPanel({ box, draft, onOpenCamera }: Props) {
   return (
     <>
       <VisualChoiceCard choice={choice} similarLabelWarning={warning} />
+      {iconGrid}
       <Button
         label={t('labels.visual.photograph')}
         icon="camera-outline"
         variant="outline"
         onPress={onOpenCamera}
       />
-      {iconGrid}
       {iconKey && <LabelExportActions label={createDraftLabel(box, { kind: 'icon', iconKey })} />}
     </>
   );

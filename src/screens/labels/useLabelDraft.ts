@@ -35,15 +35,20 @@ function getVisualInput(
   return { method: 'visual', visualHash: choice.hash, iconKey: choice.iconKey };
 }
 
-/** The label being chosen. Each method keeps its own choice while the user compares them. */
+/**
+ * The label being chosen. It follows `storedLabel` until the user changes it, and each method keeps
+ * its own choice while the user compares them.
+ */
 export function useLabelDraft(storedLabel: LabelReference | null) {
   const { fileStorage } = useServices();
-  const [method, setMethod] = useState<LabelMethod>(storedLabel?.method ?? 'qr');
+  const [selectedMethod, setSelectedMethod] = useState<LabelMethod | null>(null);
+  const method = selectedMethod ?? storedLabel?.method ?? 'qr';
   const [newChoice, setNewChoice] = useState<VisualChoice | null>(null);
   const storedText = storedLabel?.text ?? '';
   const textForm = useForm({
     resolver: zodResolver(labelTextInputSchema),
-    defaultValues: { text: storedText },
+    values: { text: storedText },
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
   const text = useWatch({ control: textForm.control, name: 'text' }).trim();
@@ -55,7 +60,7 @@ export function useLabelDraft(storedLabel: LabelReference | null) {
 
   function applyCapture(label: CapturedLabel) {
     if (label.kind === 'photo') setNewChoice(label);
-    else textForm.setValue('text', label.text, { shouldValidate: true });
+    else textForm.setValue('text', label.text, { shouldDirty: true, shouldValidate: true });
   }
 
   const unsavedInputs: Record<LabelMethod, LabelInput | null> = {
@@ -66,7 +71,7 @@ export function useLabelDraft(storedLabel: LabelReference | null) {
 
   return {
     method,
-    setMethod,
+    selectMethod: (nextMethod: LabelMethod) => setSelectedMethod(nextMethod),
     visualChoice: newChoice ?? getStoredChoice(storedLabel),
     selectIcon: (iconKey: BuiltInIconKey) => setNewChoice(createIconChoice(iconKey)),
     text,
