@@ -33,9 +33,7 @@ function listSources(entry: Entry, platform: string): string[] {
   const readJson = (filePath: string) =>
     JSON.parse(readFileSync(path.join(outputDirectory, entry, filePath), 'utf8'));
   const bundlePath = readJson('metadata.json').fileMetadata[platform].bundle;
-  return readJson(`${bundlePath}.map`).sources.map((source: string) =>
-    source.replace(PROJECT_ROOT, ''),
-  );
+  return readJson(`${bundlePath}.map`).sources;
 }
 
 before(() => {
