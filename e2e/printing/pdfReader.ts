@@ -44,5 +44,6 @@ export async function renderRegionPng(page: PDFPageProxy, region: Region): Promi
     offsetY: -region.top * PIXELS_PER_MM,
   });
   await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
-  return canvas.encode('png');
+  // The asynchronous encode() can use a freed canvas: Brooooooklyn/canvas#1314.
+  return canvas.toBuffer('image/png');
 }
