@@ -1,3 +1,5 @@
+import { toDataURL } from 'qrcode';
+import { decodePngFrame } from './decodeFrame';
 import { CARDBOARD, drawFrame, LETTER_F, PAPER } from '../../test/support/grayscaleFrames';
 import { computeQueryHashes, computeReferenceHash, findVisualReference } from './visualHash';
 import { parseHash, scoreVisualMatch } from './visualMatch';
@@ -58,4 +60,11 @@ test('matches a label off centre', () => {
 test('does not match a mirror image', () => {
   const mirroredShape = LETTER_F.map((part) => ({ ...part, left: 128 - part.left - part.width }));
   expect(scoreAgainstLetterF(drawFrame(mirroredShape))).toBe(0);
+});
+
+test('returns no hash for a QR code', async () => {
+  const dataUrl = await toDataURL('box:7f3c1b52-9a0e-4c7d-8f21-5d6e7a8b9c0d');
+  const frame = decodePngFrame(dataUrl.split(',')[1]);
+  expect(computeReferenceHash(frame, 'photo')).toBeNull();
+  expect(computeQueryHashes(frame)).toEqual([]);
 });

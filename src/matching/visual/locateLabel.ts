@@ -18,8 +18,7 @@ const EDGE_THRESHOLDS = [0.08, 0.14, 0.24, 0.42];
 const LOOSE_GAP_RATIO = 0.25;
 /** Leaves out a caption or a strip of tape next to the label. */
 const TIGHT_GAP_RATIO = 0.03;
-const MIN_QUERY_INNER_MAGNITUDE_RATIO = 0.2;
-const MIN_REFERENCE_INNER_MAGNITUDE_RATIO = 0.4;
+const MIN_INNER_MAGNITUDE_RATIO = 0.2;
 /** Smaller contents are a detail of the picture, such as a face's eyes, not a picture on paper. */
 const MIN_REFERENCE_INNER_SIZE_RATIO = 0.45;
 
@@ -32,7 +31,7 @@ export function findQueryRegions(gradient: Gradient): Region[] {
       findTightRegion(components, gradient),
     ].filter((region) => region !== null);
     const innerRegions = outerRegions
-      .map((region) => findInnerRegion(region, MIN_QUERY_INNER_MAGNITUDE_RATIO))
+      .map((region) => findInnerRegion(region, MIN_INNER_MAGNITUDE_RATIO))
       .filter((region) => region !== null);
     const uncaptionedRegions = innerRegions
       .map((region) => findTightRegion(region.components, gradient))
@@ -54,7 +53,7 @@ export function findReferenceRegion(gradient: Gradient, source: ReferenceSource)
   const [outerRegion] = regions;
   // Built-in artwork has no paper round it, so its outline is part of the picture.
   if (source === 'icon') return outerRegion;
-  const innerRegion = findInnerRegion(outerRegion, MIN_REFERENCE_INNER_MAGNITUDE_RATIO);
+  const innerRegion = findInnerRegion(outerRegion, MIN_INNER_MAGNITUDE_RATIO);
   const minInnerSide = MIN_REFERENCE_INNER_SIZE_RATIO * getLongerSide(outerRegion.bounds);
   const isPictureOnPaper =
     innerRegion !== null &&

@@ -53,8 +53,8 @@ describe('findInnerRegion', () => {
 });
 
 test.each([
-  [15, 15, true],
-  [14, 14, false],
+  [18, 18, true],
+  [17, 17, false],
   [80, 12, true],
   [80, 11, false],
   [100, 50, false],
