@@ -6,6 +6,8 @@ import { BoxDetailScreen } from '../screens/boxes/detail/BoxDetailScreen';
 import { PhotoViewerScreen } from '../screens/boxes/detail/PhotoViewerScreen';
 import { EditBoxScreen } from '../screens/boxes/editor/EditBoxScreen';
 import { NewBoxScreen } from '../screens/boxes/editor/NewBoxScreen';
+import { ExportCsvScreen } from '../screens/csv/ExportCsvScreen';
+import { ImportCsvScreen } from '../screens/csv/ImportCsvScreen';
 import { ShowLabelScreen } from '../screens/labels/ShowLabelScreen';
 import { PrintLabelsScreen } from '../screens/printing/PrintLabelsScreen';
 import { PaywallScreen } from '../screens/pro/PaywallScreen';
@@ -25,6 +27,8 @@ export function StackNavigator() {
       <Stack.Screen name="ShowLabel" component={ShowLabelScreen} />
       <Stack.Screen name="PrintLabels" component={PrintLabelsScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ExportCsv" component={ExportCsvScreen} />
+      <Stack.Screen name="ImportCsv" component={ImportCsvScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen
