@@ -43,6 +43,13 @@ describe('exact matches', () => {
     ['12"', '12" records'],
     ['\\', 'C:\\backups'],
     ['🎄', 'Tree 🎄'],
+    ['stove, tent', 'Tent and stove'],
+    ['Passports.', 'Passports and visas'],
+    ['衣服、冬季', '冬季衣服'],
+    ['1,0', '1,0 mm wire'],
+    ['???', 'Unsorted ???'],
+    ['\u200etent', 'Tent'],
+    ['کتابها', 'کتاب\u200cها'],
   ])('answers %j with only %j', async (query, name) => {
     await seedBox(context, { name });
 
@@ -131,6 +138,8 @@ describe('similar matches', () => {
   it.each([
     ['pasport', 'Passports'],
     ['battery', 'Batteries'],
+    ['wifi', 'Wi-Fi'],
+    ['pasport?', 'Passports'],
   ])('answers %j with %j highlighted', async (query, name) => {
     await seedBox(context, { name });
 
@@ -153,7 +162,7 @@ describe('similar matches', () => {
     expect(await searchNames('garrage kitchn')).toEqual(['Pans']);
   });
 
-  it('knows a word that was saved after the previous search', async () => {
+  it('corrects to a word that was saved after the previous search', async () => {
     await searchNames('pasport');
 
     await seedBox(context, { name: 'Passports' });

@@ -3,7 +3,7 @@ import { selectBoxSummaries } from '../boxSummaries';
 import { isOneOf } from '../conditions';
 import type { Database, QueryExecutor } from '../database';
 import { boxes } from '../schema';
-import { foldText } from './foldText';
+import { parseQueryTerms } from './queryTerms';
 import { selectMatchingBoxIds, type SearchCriteria } from './searchQueries';
 import { buildSearchResult, type SearchResult } from './searchResult';
 import { findSimilarWords, isCorrectableTerm } from './similarWords';
@@ -57,7 +57,7 @@ export function createBoxSearch(database: Database) {
     if (isQueryTooLong(query)) {
       throw new RangeError(`Search query is too long: maxLength=${MAX_SEARCH_QUERY_LENGTH}`);
     }
-    const terms = [...new Set(foldText(query).match(/\S+/g))];
+    const terms = parseQueryTerms(query);
     if (terms.length === 0) return EMPTY_PAGE;
 
     return database.runQuery(async (executor) => {

@@ -1,9 +1,9 @@
 const ASCII_TEXT = /^[\t\n\r -~]*$/;
 
-// Optional accents and vowel points of Latin, Greek, Cyrillic, Hebrew and Arabic, the soft hyphen
-// and variation selectors. Other marks, such as Devanagari vowels, are part of the spelling.
+// Optional accents and vowel points of Latin, Greek, Cyrillic, Hebrew and Arabic, invisible format
+// characters and variation selectors. Other marks, such as Devanagari vowels, change the spelling.
 const IGNORED_CHARACTERS =
-  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf\u05c1\u05c2]|[\u064b-\u065f]|\u0670|\u0640|\u00ad|[\ufe00-\ufe0f]/g;
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05bf\u05c1\u05c2]|[\u064b-\u065f]|\u0670|\u0640|\p{Cf}|[\ufe00-\ufe0f]/gu;
 
 /** Characters that Unicode decomposition does not reduce to what users type for them. */
 const REPLACEMENTS: Record<string, string> = {

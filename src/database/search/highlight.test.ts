@@ -51,4 +51,10 @@ describe('buildSnippet', () => {
   ])('%s', (_case, text, expected) => {
     expect(formatSegments(buildSnippet(highlightTerms(text, ['tent'])))).toBe(expected);
   });
+
+  it('starts near the longest match when a short term matches all over the text', () => {
+    const segments = highlightTerms(`${'cup '.repeat(20)}USB-C hub`, ['usb', 'c']);
+
+    expect(formatSegments(buildSnippet(segments))).toBe('…cup cup cup [c]up [c]up [USB]-[C] hub');
+  });
 });

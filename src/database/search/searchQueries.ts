@@ -52,7 +52,7 @@ function buildSearchCondition(executor: QueryExecutor, { termSpellings, spaceId 
   );
 }
 
-/** Counts the terms that the name contains, with half a point more for one that starts a word. */
+/** Counts the terms that the name contains, plus 0.5 for each that starts a word. */
 function buildNameScore(termSpellings: string[][]): SQL {
   const termScores = termSpellings.map((spellings) => {
     const isInName = buildContainsCondition(boxes.searchName, spellings);

@@ -4,6 +4,8 @@ import type { TextSegment } from './highlight';
 const CONTEXT_LENGTH = 12;
 const TRAILING_LENGTH = 80;
 const MAX_SEGMENT_COUNT = 12;
+/** Two matches, each with the text that follows it. */
+const MAX_LEADING_SEGMENT_COUNT = 4;
 
 /** Returns at most the first `maxLength` characters, without a partial word if there is a space. */
 function takeStart(characters: string[], maxLength: number): string {
@@ -32,8 +34,18 @@ function shortenContext(text: string, isFirst: boolean, isLast: boolean): string
     : text;
 }
 
+/** Joins the segments far before the longest match, so that a frequent short term cannot hide it. */
+function joinLeadingSegments(segments: TextSegment[]): TextSegment[] {
+  const matchLengths = segments.map(({ text, isMatch }) => (isMatch ? text.length : 0));
+  const joinedCount = matchLengths.indexOf(Math.max(...matchLengths)) - MAX_LEADING_SEGMENT_COUNT;
+  if (joinedCount <= 0) return segments;
+  const texts = segments.slice(0, joinedCount).map((segment) => segment.text);
+  return [{ text: texts.join(''), isMatch: false }, ...segments.slice(joinedCount)];
+}
+
 /** Shortens the text around the matches and joins its lines, so that they fit a result row. */
-export function buildSnippet(segments: TextSegment[]): TextSegment[] {
+export function buildSnippet(allSegments: TextSegment[]): TextSegment[] {
+  const segments = joinLeadingSegments(allSegments);
   return segments.slice(0, MAX_SEGMENT_COUNT).map((segment, index) => {
     if (segment.isMatch) return segment;
     const text = segment.text.replace(/\s+/g, ' ');

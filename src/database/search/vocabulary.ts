@@ -3,6 +3,7 @@ import type { QueryExecutor } from '../database';
 import { boxes, labelReferences, locations } from '../schema';
 
 const WORD = /[\p{L}\p{M}]+/gu;
+const HYPHENATED_WORD = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)+/gu;
 
 async function readVocabulary(executor: QueryExecutor): Promise<string[]> {
   const texts: (string | null)[] = [];
@@ -14,7 +15,10 @@ async function readVocabulary(executor: QueryExecutor): Promise<string[]> {
   }
   // Splitting at spaces is far cheaper than the Unicode pattern, so duplicates go first.
   const distinctTokens = [...new Set(texts.join(' ').split(' '))];
-  return [...new Set(distinctTokens.join(' ').match(WORD))];
+  const hyphenatedTokens = distinctTokens.filter((token) => token.includes('-'));
+  const words = distinctTokens.join(' ').match(WORD) ?? [];
+  const hyphenatedWords = hyphenatedTokens.join(' ').match(HYPHENATED_WORD) ?? [];
+  return [...new Set([...words, ...hyphenatedWords])];
 }
 
 /** Returns a reader of the distinct folded words of all records, cached until the next write. */

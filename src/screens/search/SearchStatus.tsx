@@ -7,7 +7,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Holds a state shown in place of results, near the input so that the keyboard leaves it visible. */
+/** Lays out a state without results near the input, so that the keyboard does not cover it. */
 export function SearchStatus({ children }: Props) {
   const paddingBottom = useTabBarClearance();
   return (
