@@ -109,11 +109,9 @@ describe('getBox', () => {
 });
 
 it('omits unknown and deleted boxes from a lookup by ids', async () => {
-  const [liveId, deletedId] = [
-    await seedBox(context),
-    await seedBox(context),
-    await seedBox(context),
-  ];
+  await seedBox(context, { name: 'Not requested' });
+  const liveId = await seedBox(context);
+  const deletedId = await seedBox(context);
   await deleteBoxes(context, [deletedId]);
   const filter = { boxIds: [liveId, deletedId, 'unknown'] };
 

@@ -26,8 +26,16 @@ export function selectBoxIds(executor: QueryExecutor, filter: BoxFilter) {
     .orderBy(...BOX_ORDER);
 }
 
-export async function requireBox(executor: QueryExecutor, boxId: string): Promise<BoxSummary> {
+export async function findBox(
+  executor: QueryExecutor,
+  boxId: string,
+): Promise<BoxSummary | undefined> {
   const [box] = await selectBoxSummaries(executor, eq(boxes.id, boxId));
+  return box;
+}
+
+export async function requireBox(executor: QueryExecutor, boxId: string): Promise<BoxSummary> {
+  const box = await findBox(executor, boxId);
   if (!box) throw new RecordNotFoundError('box', boxId);
   return box;
 }
@@ -35,7 +43,7 @@ export async function requireBox(executor: QueryExecutor, boxId: string): Promis
 /** Returns null when `boxId` is unknown or deleted. */
 export function getBox({ database }: RepositoryContext, boxId: string): Promise<Box | null> {
   return database.runQuery(async (executor) => {
-    const [box] = await selectBoxSummaries(executor, eq(boxes.id, boxId));
+    const box = await findBox(executor, boxId);
     return box ? { ...box, photos: await selectPhotos(executor, boxId) } : null;
   });
 }

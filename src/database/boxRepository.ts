@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Box, RecordLimits } from '../types/records';
 import { requireBox } from './boxQueries';
-import { isOneOf } from './conditions';
+import { saveConflicts } from './conflictDetection';
 import { deriveBoxColumns } from './derivedColumns';
 import { buildUpdateStamp, runEditTransaction, type EditTransaction } from './editTransaction';
 import { RecordLimitError } from './errors';
@@ -98,29 +98,41 @@ export async function updateBoxFields(
 }
 
 /** A change of a photo or label is an edit of its box, so that it wins over an earlier delete. */
-export async function markBoxesEdited(
+export async function markBoxEdited(
   { executor, stamp }: EditTransaction,
-  boxIds: string[],
+  boxId: string,
 ): Promise<void> {
   await executor
     .update(boxes)
     .set(buildUpdateStamp(boxes, stamp))
-    .where(and(isOneOf(boxes.id, boxIds), ne(boxes.changeId, stamp.changeId)));
+    .where(and(eq(boxes.id, boxId), ne(boxes.changeId, stamp.changeId)));
 }
 
-/** Writes only what the user changed, so that an open editor never reverts a synced change. */
+/**
+ * Writes only what the user changed. If sync changed one of those fields while the editor was open,
+ * the synced value is kept as a conflict.
+ */
 export async function updateBox(
   context: RepositoryContext,
   boxId: string,
   { original, edited }: BoxEdit,
 ): Promise<void> {
   const { photos, ...fields } = boxInputSchema.parse(edited);
+  const changes = pickChangedFields(original, fields);
   await context.mediaStore.importImages(getPickedUris(photos), (addedImages) =>
     runEditTransaction(context, async (transaction) => {
-      await updateBoxFields(transaction, boxId, pickChangedFields(original, fields));
+      const storedBox = await requireBox(transaction.executor, boxId);
+      await saveConflicts(transaction.executor, boxId, {
+        base: original,
+        winner: { ...storedBox, ...changes },
+        loser: storedBox,
+        loserOrigin: 'otherDevice',
+      });
+      await updateBoxFields(transaction, boxId, changes);
+
       const photoEdit = { original: original.photos, edited: photos, addedImages };
       const hasPhotoChanges = await applyPhotoEdit(transaction, boxId, photoEdit);
-      if (hasPhotoChanges) await markBoxesEdited(transaction, [boxId]);
+      if (hasPhotoChanges) await markBoxEdited(transaction, boxId);
     }),
   );
 }

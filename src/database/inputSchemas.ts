@@ -15,14 +15,12 @@ import { normalizeLabelText } from '../matching/textMatch';
 /** NUL and unpaired surrogates, which neither SQLite nor the server stores faithfully. */
 const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu;
 
+/** `maxLength` counts code points. */
 function createTextSchema(maxLength: number) {
   return z
     .string()
     .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, '').trim())
-    .refine(
-      (text) => text.length <= maxLength || [...text].length <= maxLength,
-      'common.validation.tooLong',
-    );
+    .max(maxLength, 'common.validation.tooLong');
 }
 
 const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'common.validation.nameRequired');

@@ -1,14 +1,15 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { createQrPayload } from '../matching/qrPayload';
 import { normalizeLabelText } from '../matching/textMatch';
 import type { StoredImage } from '../photos/mediaStore';
 import type { LabelReference } from '../types/records';
 import { requireBox } from './boxQueries';
-import { markBoxesEdited } from './boxRepository';
+import { markBoxEdited } from './boxRepository';
 import { LABEL_FIELDS } from './boxSummaries';
 import { isLive, isOneOf } from './conditions';
+import type { QueryExecutor } from './database';
 import { deriveLabelColumns } from './derivedColumns';
-import { buildUpdateStamp, runEditTransaction, type EditTransaction } from './editTransaction';
+import { runEditTransaction, type ChangeStamp } from './editTransaction';
 import { labelInputSchema, type LabelInput } from './inputSchemas';
 import { buildExcludedColumns, selectJsonRows } from './jsonRows';
 import type { RepositoryContext } from './repositoryContext';
@@ -37,9 +38,7 @@ function isSameLabel(stored: LabelReference, columns: LabelColumns): boolean {
   return fieldNames.every((name) => stored[name] === columns[name]);
 }
 
-async function upsertLabels(transaction: EditTransaction, labels: LabelColumns[]) {
-  const { executor, stamp } = transaction;
-  const rows = labels.map((label) => ({ ...label, ...stamp }));
+async function upsertLabels(executor: QueryExecutor, rows: (LabelColumns & ChangeStamp)[]) {
   await executor
     .insert(labelReferences)
     .select(selectJsonRows(labelReferences, rows))
@@ -47,13 +46,9 @@ async function upsertLabels(transaction: EditTransaction, labels: LabelColumns[]
       target: labelReferences.id,
       set: {
         ...buildExcludedColumns(labelReferences),
-        ...buildUpdateStamp(labelReferences, stamp),
+        updatedAt: sql`max(excluded.updated_at, ${labelReferences.updatedAt} + 1)`,
       },
     });
-  await markBoxesEdited(
-    transaction,
-    labels.map((label) => label.id),
-  );
 }
 
 /** Returns the label of every visible box. */
@@ -88,26 +83,31 @@ export async function saveLabel(
         .from(labelReferences)
         .where(eq(labelReferences.id, boxId));
       transaction.deleteMediaAfterCommit(replacedRows.flatMap((row) => row.mediaId ?? []));
-      await upsertLabels(transaction, [columns]);
+      await upsertLabels(transaction.executor, [{ ...columns, ...transaction.stamp }]);
+      await markBoxEdited(transaction, boxId);
     }),
   );
 }
 
-/** Gives a QR label to each live box of `boxIds` that has no label. */
+/**
+ * Gives a QR label to each live box of `boxIds` that has no label. The label is dated at the box's
+ * creation and does not edit the box, so that it overrides no change from another device.
+ */
 export function addMissingQrLabels(context: RepositoryContext, boxIds: string[]): Promise<void> {
-  return runEditTransaction(context, async (transaction) => {
-    const { executor } = transaction;
+  return runEditTransaction(context, async ({ executor, stamp }) => {
     const liveLabel = executor
       .select({ id: labelReferences.id })
       .from(labelReferences)
       .where(and(eq(labelReferences.id, boxes.id), isLive(labelReferences)));
     const unlabelledBoxes = await executor
-      .select({ id: boxes.id })
+      .select({ id: boxes.id, createdAt: boxes.createdAt })
       .from(boxes)
       .where(and(isOneOf(boxes.id, boxIds), isLive(boxes), notExists(liveLabel)));
-    await upsertLabels(
-      transaction,
-      unlabelledBoxes.map((box) => buildLabelColumns(box.id, { method: 'qr' })),
-    );
+    const rows = unlabelledBoxes.map((box) => ({
+      ...buildLabelColumns(box.id, { method: 'qr' }),
+      ...stamp,
+      updatedAt: box.createdAt,
+    }));
+    await upsertLabels(executor, rows);
   });
 }

@@ -40,11 +40,18 @@ export function listLocations(
   return database.runQuery((executor) => selectLocations(executor, condition));
 }
 
+export function findLocation(
+  executor: QueryExecutor,
+  locationId: string,
+): Promise<Location | undefined> {
+  return selectLocations(executor, eq(locations.id, locationId)).get();
+}
+
 export async function requireLocation(
   executor: QueryExecutor,
   locationId: string,
 ): Promise<Location> {
-  const location = await selectLocations(executor, eq(locations.id, locationId)).get();
+  const location = await findLocation(executor, locationId);
   if (!location) throw new RecordNotFoundError('location', locationId);
   return location;
 }
@@ -100,7 +107,7 @@ export async function updateLocation(
 /** Rejects with `LocationNotEmptyError` while the Location holds a box. */
 export function deleteLocation(context: RepositoryContext, locationId: string): Promise<void> {
   return runEditTransaction(context, async ({ executor, stamp }) => {
-    const location = await selectLocations(executor, eq(locations.id, locationId)).get();
+    const location = await findLocation(executor, locationId);
     if (!location) return;
     if (location.boxCount > 0) throw new LocationNotEmptyError(locationId, location.boxCount);
     await executor

@@ -29,9 +29,8 @@ export const syncState = sqliteTable('sync_state', {
 /** The last version of each live box that the server confirmed: the base of a three-way diff. */
 export const boxBaseVersions = sqliteTable('box_base_versions', {
   boxId: text('box_id').primaryKey(),
-  updatedAt: integer('updated_at').notNull(),
-  changeId: text('change_id').notNull(),
   name: text('name').notNull(),
+  locationId: text('location_id').notNull(),
   shelf: text('shelf').notNull(),
   description: text('description').notNull(),
   notes: text('notes').notNull(),
@@ -43,13 +42,15 @@ export const unacknowledgedChanges = sqliteTable('unacknowledged_changes', {
   changeId: text('change_id').notNull(),
 });
 
-/** The losing text of one box field after concurrent edits. Never synced. */
+/** The losing value of one box field after concurrent edits. Never synced. */
 export const boxConflicts = sqliteTable(
   'box_conflicts',
   {
     id: integer('id').primaryKey({ autoIncrement: true }),
     boxId: text('box_id').notNull(),
-    field: text('field', { enum: ['name', 'shelf', 'description', 'notes'] }).notNull(),
+    field: text('field', {
+      enum: ['name', 'locationId', 'shelf', 'description', 'notes'],
+    }).notNull(),
     text: text('text').notNull(),
     origin: text('origin', { enum: ['thisDevice', 'otherDevice'] }).notNull(),
     editedAt: integer('edited_at').notNull(),

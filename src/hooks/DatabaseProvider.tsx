@@ -44,8 +44,9 @@ export function DatabaseProvider({ renderError, children }: Props) {
   }, [state]);
 
   if (state.status === 'opening') return null;
-  if (state.status === 'failed')
+  if (state.status === 'failed') {
     return renderError(() => setState({ status: 'opening' }), state.error);
+  }
   return <DatabaseContext value={state.context}>{children}</DatabaseContext>;
 }
 

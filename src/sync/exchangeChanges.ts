@@ -6,7 +6,7 @@ import { pushChanges } from './push/pushChanges';
 import { selectPushQueue } from './push/pushQueue';
 import type { CycleContext } from './syncTypes';
 
-/** The last round is unconditional, so that a busy second device cannot starve this one. */
+/** Records that are still dirty after the last round wait for the next cycle. */
 const MAX_PUSH_ROUND_COUNT = 3;
 
 export interface ExchangeSummary {
@@ -27,8 +27,7 @@ export async function exchangeChanges(context: CycleContext): Promise<ExchangeSu
 
   for (let round = 1; round <= MAX_PUSH_ROUND_COUNT; round++) {
     if (queue.length === 0 || rejectionCodes.size > 0) break;
-    const pulledCursor = round < MAX_PUSH_ROUND_COUNT ? lastPage.cursor : undefined;
-    rejectionCodes = await pushChanges(context, queue, pulledCursor);
+    rejectionCodes = await pushChanges(context, queue, lastPage.cursor);
     // These records now carry the server's time, so the next round can succeed.
     rejectionCodes.delete('updated_at_in_future');
     lastPage = await pullChanges(context);

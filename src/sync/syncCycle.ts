@@ -44,7 +44,7 @@ async function runExchange(context: CycleContext): Promise<CycleOutcome> {
   const accessError = media.errors.find(isAccessError);
   if (accessError) throw accessError;
 
-  // A refused record or file is reported once the rest of the media queue is through.
+  // A refused record or file is reported only after the rest of the media queue is transferred.
   if (media.hasMore) return { result: 'incomplete', stateChanges: {} };
   if (rejectionCodes.has('record_quota_exceeded')) return STORAGE_LIMIT_OUTCOME;
   if (media.errors.length > 0) return getErrorOutcome(media.errors.at(-1));

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { EmailLanguage } from '../api/apiTypes';
-import { countPendingUploads } from './media/mediaQueries';
+import { countPendingUploads } from '../database/mediaQueries';
 import { queueAbsentFiles } from './media/transferMedia';
 import { countQueueEntries } from './push/pushQueue';
 import { deleteAccount, requestSignInCode, signOut, verifySignInCode } from './session';

@@ -1,4 +1,5 @@
-import { resetUploadStates } from './media/mediaQueries';
+import { resetUploadStates } from '../database/mediaQueries';
+import { deleteBaseVersions } from './conflicts/baseVersions';
 import { flagCleanRecords } from './records/flagCleanRecords';
 import { runAuthenticated } from './session';
 import { readStoredState, writeStoredState } from './storedState';
@@ -24,6 +25,7 @@ export async function enableSync(
   if (syncEpoch !== state.syncEpoch) {
     await flagCleanRecords(context, 'dirty');
     await context.database.runQuery(resetUploadStates);
+    await context.database.runQuery(deleteBaseVersions);
     await writeStoredState(context, {
       ownerUserId: userId,
       ownerEmail: email,

@@ -5,7 +5,7 @@ import type { FileStorage } from '../services/fileStorage';
 import type { TokenStorage } from '../services/tokenStorage';
 
 /**
- * Why sync needs the user. `proEnded` and `cloudCopyDeleted` turn it off and `signInRequired`
+ * Why sync requires user action. `proEnded` and `cloudCopyDeleted` turn it off and `signInRequired`
  * pauses it. Under `storageLimit` cycles continue, so that deletions can free space.
  */
 export type SyncStopReason = 'signInRequired' | 'proEnded' | 'cloudCopyDeleted' | 'storageLimit';

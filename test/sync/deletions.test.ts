@@ -71,7 +71,7 @@ describe('a box deleted on one device and changed later on the other', () => {
     await expectImagesIntact(phone, boxId);
   });
 
-  it('returns with its images when the deletion lands between a pull and a push', async () => {
+  it('returns with its images when the deletion arrives between a pull and a push', async () => {
     const { phone, tablet, boxId } = await deleteBoxOnPhone();
     await editBox(tablet, boxId, { shelf: 'Floor' });
     const pushDeletion = () => runCycles(phone);
@@ -123,7 +123,7 @@ describe('a box added to a parent that the other device deleted', () => {
   });
 });
 
-describe('a device that was away for 45 days', () => {
+describe('a device that was offline for 45 days', () => {
   async function deleteSpaceAndPurge() {
     const devices = await createDevicesWithImages({ pageSize: 2 });
     const { cloud, phone, boxId } = devices;

@@ -125,7 +125,7 @@ describe('a full account', () => {
     expect(await readBox(tablet, boxId)).toMatchObject({ shelf: 'Floor' });
   });
 
-  it('sends the queue once there is room', async () => {
+  it('sends the queue once the quota allows it', async () => {
     const { cloud, phone } = await exceedQuota();
     cloud.setFault('none');
 

@@ -120,9 +120,9 @@ describe('upload', () => {
   it('leaves the rest of a slow queue to the next cycle', async () => {
     const { cloud, phone, boxId } = await createSyncedDevices();
     await addPhotos(phone, boxId, ['a', 'b', 'c', 'd', 'e']);
-    phone.transport.interceptOnce(UPLOAD, (forward) => {
+    phone.transport.interceptOnce(UPLOAD, (forwardRequest) => {
       cloud.advanceTime(TRANSFER_PHASE_DURATION_MS);
-      return forward();
+      return forwardRequest();
     });
 
     expect(await phone.engine.runCycle()).toBe('incomplete');

@@ -59,17 +59,16 @@ describe('push', () => {
     expect(listPushedTypes(phone)).toEqual([['box']]);
   });
 
-  it('sends a box with its parents and children after two failed conditional pushes', async () => {
-    const { phone, tablet, boxId } = await createDevicesWithImages();
+  it('leaves an edit to the next cycle when the other device pushes before every round', async () => {
+    const { phone, tablet, boxId } = await createSyncedDevices();
     const pushFromTablet = runBeforeRequest(() => seedBox(tablet).then(() => runCycles(tablet)));
-    phone.transport.interceptOnce(PUSH, pushFromTablet);
-    phone.transport.interceptOnce(PUSH, pushFromTablet);
+    for (let round = 0; round < 3; round++) phone.transport.interceptOnce(PUSH, pushFromTablet);
     await editBox(phone, boxId, { shelf: 'Floor' });
+    expect(await phone.engine.runCycle()).toBe('incomplete');
 
-    expect(await phone.engine.runCycle()).toBe('complete');
+    await runCycles(phone, tablet);
 
-    const fullGroup = ['space', 'location', 'box', 'photo', 'labelReference'];
-    expect(listPushedTypes(phone)).toEqual([['box'], ['box'], fullGroup]);
+    expect(await readBox(tablet, boxId)).toMatchObject({ shelf: 'Floor' });
   });
 
   it('keeps an edit that is made during a push', async () => {

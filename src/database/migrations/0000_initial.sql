@@ -86,9 +86,8 @@ CREATE TABLE `spaces` (
 --> statement-breakpoint
 CREATE TABLE `box_base_versions` (
 	`box_id` text PRIMARY KEY NOT NULL,
-	`updated_at` integer NOT NULL,
-	`change_id` text NOT NULL,
 	`name` text NOT NULL,
+	`location_id` text NOT NULL,
 	`shelf` text NOT NULL,
 	`description` text NOT NULL,
 	`notes` text NOT NULL

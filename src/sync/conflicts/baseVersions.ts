@@ -22,8 +22,8 @@ export async function saveUnacknowledgedChanges(
 }
 
 /**
- * Stores server versions that the local boxes equal or descend from. A tombstone erases the texts
- * that were kept for its box.
+ * Stores server versions that the local boxes equal or descend from. A tombstone erases the
+ * conflicts of its box.
  */
 export async function saveBaseVersions(
   executor: QueryExecutor,
@@ -32,9 +32,7 @@ export async function saveBaseVersions(
   if (records.length === 0) return;
   const boxIds = records.map((record) => record.id);
   const deletedIds = records.filter((record) => record.deleted).map((record) => record.id);
-  const rows = records.flatMap(({ id, updatedAt, changeId, fields }) =>
-    fields ? { ...fields, boxId: id, updatedAt, changeId } : [],
-  );
+  const rows = records.flatMap(({ id, fields }) => (fields ? { ...fields, boxId: id } : []));
 
   await executor
     .insert(boxBaseVersions)
@@ -47,4 +45,9 @@ export async function saveBaseVersions(
   if (deletedIds.length === 0) return;
   await executor.delete(boxBaseVersions).where(isOneOf(boxBaseVersions.boxId, deletedIds));
   await executor.delete(boxConflicts).where(isOneOf(boxConflicts.boxId, deletedIds));
+}
+
+/** A base version of one cloud copy says nothing about the ancestry of versions in another. */
+export async function deleteBaseVersions(executor: QueryExecutor): Promise<void> {
+  await executor.delete(boxBaseVersions);
 }

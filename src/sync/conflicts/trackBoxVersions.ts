@@ -1,12 +1,11 @@
-import { and, eq } from 'drizzle-orm';
 import type { RecordOfType } from '../../api/apiTypes';
 import { isOneOf } from '../../database/conditions';
+import { saveConflicts } from '../../database/conflictDetection';
 import type { QueryExecutor } from '../../database/database';
-import { boxBaseVersions, boxConflicts, unacknowledgedChanges } from '../../database/syncSchema';
+import { boxBaseVersions, unacknowledgedChanges } from '../../database/syncSchema';
 import type { VersionPair } from '../records/mergeServerRecords';
 import type { SyncTransaction } from '../records/syncTransaction';
 import { saveBaseVersions } from './baseVersions';
-import { findLostTexts, type LostText } from './findLostTexts';
 
 async function selectKnownVersions(executor: QueryExecutor, boxIds: string[]) {
   const baseRows = await executor
@@ -23,21 +22,7 @@ async function selectKnownVersions(executor: QueryExecutor, boxIds: string[]) {
   };
 }
 
-/** The same text is lost again when its version is pulled twice before the winner is pushed. */
-async function insertConflict(executor: QueryExecutor, boxId: string, lostText: LostText) {
-  await executor
-    .delete(boxConflicts)
-    .where(
-      and(
-        eq(boxConflicts.boxId, boxId),
-        eq(boxConflicts.field, lostText.field),
-        eq(boxConflicts.text, lostText.text),
-      ),
-    );
-  await executor.insert(boxConflicts).values({ boxId, ...lostText });
-}
-
-/** Keeps the texts that a merge of `pairs` overwrites, and advances the base versions. */
+/** Keeps the values that a merge of `pairs` overwrites, and advances the base versions. */
 export async function trackBoxVersions(
   { executor, notifyAfterCommit }: SyncTransaction,
   pairs: VersionPair<'box'>[],
@@ -53,15 +38,16 @@ export async function trackBoxVersions(
     if (winner !== 'local' || isOwnEarlierEdit) newBaseVersions.push(record);
     if (isOwnEarlierEdit || !localRow?.dirty || localRow.deleted || record.deleted) continue;
 
-    const lostTexts = findLostTexts({
-      base: baseVersions.get(record.id),
-      local: localRow,
-      remote: { ...record, ...record.fields },
-    });
-    for (const lostText of lostTexts) {
-      await insertConflict(executor, record.id, lostText);
-      notifyAfterCommit();
-    }
+    const base = baseVersions.get(record.id);
+    const remoteBox = { ...record.fields, updatedAt: record.updatedAt };
+    const hasConflicts = await saveConflicts(
+      executor,
+      record.id,
+      winner === 'local'
+        ? { base, winner: localRow, loser: remoteBox, loserOrigin: 'otherDevice' }
+        : { base, winner: remoteBox, loser: localRow, loserOrigin: 'thisDevice' },
+    );
+    if (hasConflicts) notifyAfterCommit();
   }
   await saveBaseVersions(executor, newBaseVersions);
 }

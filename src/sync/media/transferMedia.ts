@@ -1,13 +1,13 @@
 import { hasErrorCode } from '../../api/apiError';
-import { getImageFileName } from '../../photos/mediaFileNames';
-import type { UploadState } from '../../types/records';
-import type { CycleContext, SyncContext } from '../syncTypes';
 import {
   confirmUploads,
   selectMediaIdsWithFile,
   selectMediaIdsWithoutFile,
   updateMediaColumns,
-} from './mediaQueries';
+} from '../../database/mediaQueries';
+import { getImageFileName } from '../../photos/mediaFileNames';
+import type { UploadState } from '../../types/records';
+import type { CycleContext, SyncContext } from '../syncTypes';
 import { runTransfers, type TransferSummary } from './runTransfers';
 
 function clearFileNames({ database }: SyncContext, mediaIds: string[]) {
@@ -84,7 +84,7 @@ export async function transferMedia(
 /** Queues a download for each file that is gone. Android's backup restores only the database. */
 export async function queueAbsentFiles(context: SyncContext): Promise<void> {
   // Records are read first, because a file is written before the record that names it.
-  const mediaIds = await context.database.runQuery((executor) => selectMediaIdsWithFile(executor));
+  const mediaIds = await context.database.runQuery(selectMediaIdsWithFile);
   const fileNames = new Set(await context.fileStorage.listFiles());
   const absentIds = mediaIds.filter((mediaId) => !fileNames.has(getImageFileName(mediaId)));
   if (absentIds.length === 0) return;

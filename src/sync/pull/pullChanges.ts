@@ -1,3 +1,4 @@
+import { BATCH_TIMEOUT_MS } from '../../api/apiClient';
 import { hasErrorCode } from '../../api/apiError';
 import type { PullResponse } from '../../api/apiTypes';
 import { flagCleanRecords } from '../records/flagCleanRecords';
@@ -52,15 +53,18 @@ async function finishPull(transaction: SyncTransaction, lastPage: PullResponse) 
 export async function pullChanges(context: CycleContext): Promise<PullResponse> {
   let completedCount = 0;
   while (true) {
+    const requestedAt = context.getCurrentTime();
     const page = await fetchNextPage(context);
     const receivedAt = context.getCurrentTime();
+    // A call outlasts its timeout when the app is suspended, and `serverTime` is then outdated.
+    const isServerTimeCurrent = receivedAt - requestedAt <= BATCH_TIMEOUT_MS;
     const isComplete = await runSyncTransaction(context, async (transaction) => {
       await mergeServerRecords(transaction, page.records);
       await upsertStoredState(transaction.executor, {
         cursor: page.cursor,
         purgedThrough: page.purgedThrough,
-        serverOffsetMs: page.serverTime - receivedAt,
         lastPullAt: receivedAt,
+        ...(isServerTimeCurrent && { serverOffsetMs: page.serverTime - receivedAt }),
       });
       return !page.hasMore && finishPull(transaction, page);
     });

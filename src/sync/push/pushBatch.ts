@@ -83,15 +83,14 @@ async function selectRecordGroups(
 }
 
 /**
- * A dirty live record needs its parents and children on the server, where another device may
- * have deleted them. A conditional push succeeds only if the server still matches the last pull,
- * which proves that it holds every clean one, except a parent tombstone that it has purged.
+ * A dirty live record needs its parents and children on the server. A push succeeds only if the
+ * server still matches the last pull, which proves that it holds every clean one, except a parent
+ * tombstone that it has purged.
  */
-function pickRecordsToSend({ root, parents, children }: RecordGroup, isConditional: boolean) {
+function pickRecordsToSend({ root, parents, children }: RecordGroup) {
   const dirtyChildren = children.filter((child) => child.dirty);
   if (!root?.dirty) return dirtyChildren;
   if (root.record.deleted) return [root, ...dirtyChildren];
-  if (!isConditional) return [...parents, root, ...children];
   const unconfirmedParents = parents.filter((parent) => parent.dirty || parent.record.deleted);
   return [...unconfirmedParents, root, ...dirtyChildren];
 }
@@ -100,12 +99,11 @@ function pickRecordsToSend({ root, parents, children }: RecordGroup, isCondition
 export async function buildPushBatch(
   executor: QueryExecutor,
   queue: QueueEntry[],
-  isConditional: boolean,
 ): Promise<PushBatch> {
   const recordsByKey = new Map<string, SyncRecord>();
   let entryCount = 0;
   for (const group of await selectRecordGroups(executor, queue.slice(0, MAX_ENTRY_COUNT))) {
-    const members = pickRecordsToSend(group, isConditional);
+    const members = pickRecordsToSend(group);
     if (entryCount > 0 && recordsByKey.size + members.length > MAX_RECORD_COUNT) break;
     for (const { record } of members) recordsByKey.set(`${record.type}:${record.id}`, record);
     entryCount += 1;

@@ -9,16 +9,15 @@ import type { QueueEntry } from './pushQueue';
 
 /**
  * Pushes `queue` in batches, and returns the codes of the records that the server rejected.
- * With `pulledCursor` the push is conditional: it ends, leaving the remaining entries dirty, as
- * soon as the server holds a change of another device that was not pulled.
+ * It ends, leaving the remaining entries dirty, as soon as the server holds a change from another
+ * device after `pulledCursor`. A push therefore never overwrites a version that was not pulled.
  */
 export async function pushChanges(
   context: CycleContext,
   queue: QueueEntry[],
-  pulledCursor?: number,
+  pulledCursor: number,
 ): Promise<Set<RejectionCode>> {
   const { api, database, syncEpoch } = context;
-  const isConditional = pulledCursor !== undefined;
   const rejectionCodes = new Set<RejectionCode>();
   let ifUnchangedSince = pulledCursor;
   let completedCount = 0;
@@ -26,7 +25,7 @@ export async function pushChanges(
   while (completedCount < queue.length) {
     context.onProgress?.({ phase: 'push', completedCount, totalCount: queue.length });
     const { records, entryCount } = await database.runQuery(async (executor) => {
-      const batch = await buildPushBatch(executor, queue.slice(completedCount), isConditional);
+      const batch = await buildPushBatch(executor, queue.slice(completedCount));
       await saveUnacknowledgedChanges(executor, filterRecordsByType(batch.records, 'box'));
       return batch;
     });
@@ -43,7 +42,7 @@ export async function pushChanges(
     for (const result of response.results) {
       if (result.status === 'rejected') rejectionCodes.add(result.code);
     }
-    if (isConditional) ifUnchangedSince = response.cursor;
+    ifUnchangedSince = response.cursor;
     completedCount += entryCount;
   }
   return rejectionCodes;

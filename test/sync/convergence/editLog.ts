@@ -1,6 +1,6 @@
 import type { Box } from '../../../src/types/records';
 
-/** What the users did, in real-time order. It knows nothing of versions or of the engine. */
+/** What the users did, in real-time order. It is independent of versions and of the engine. */
 export function createEditLog() {
   return {
     /** Each box as its last editor saw it after the edit; null if that edit deleted it. */

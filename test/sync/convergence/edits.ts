@@ -2,6 +2,7 @@ import { MAX_PHOTO_COUNT } from '../../../src/config/limits';
 import { deleteBoxes } from '../../../src/database/boxDeletion';
 import { listBoxIds } from '../../../src/database/boxQueries';
 import { toBoxInput } from '../../../src/database/boxRepository';
+import { addMissingQrLabels } from '../../../src/database/labelRepository';
 import {
   deleteLocation,
   listLocations,
@@ -23,7 +24,7 @@ interface EditContext {
 }
 
 /** Builds an edit of one of the listed records. It does nothing when there is none. */
-function withTarget<Target>(
+function createRecordEdit<Target>(
   listTargets: (device: TestDevice) => Promise<Target[]>,
   edit: (context: EditContext, target: Target) => Promise<void>,
 ) {
@@ -35,8 +36,8 @@ function withTarget<Target>(
 
 const listAllBoxIds = (device: TestDevice) => listBoxIds(device, {});
 
-function withBox(edit: (context: EditContext, box: Box) => Promise<void>) {
-  return withTarget(listAllBoxIds, async (context, boxId) => {
+function createBoxEdit(edit: (context: EditContext, box: Box) => Promise<void>) {
+  return createRecordEdit(listAllBoxIds, async (context, boxId) => {
     const box = await readBox(context.device, boxId);
     await edit(context, box);
     const editedBox = await readBox(context.device, boxId);
@@ -44,8 +45,8 @@ function withBox(edit: (context: EditContext, box: Box) => Promise<void>) {
   });
 }
 
-function withTextField(field: 'description' | 'notes') {
-  return withBox(async ({ device, log, text }, box) => {
+function createTextEdit(field: 'description' | 'notes') {
+  return createBoxEdit(async ({ device, log, text }, box) => {
     await editBox(device, box.id, { [field]: text });
     log.textBoxIds.delete(box[field]);
     log.textBoxIds.set(text, box.id);
@@ -59,55 +60,59 @@ function logBoxDeletion(log: EditLog, boxId: string) {
 
 /** Everything that a user can change, through the real repositories. */
 export const EDITS = {
-  editDescription: withTextField('description'),
-  editNotes: withTextField('notes'),
+  editDescription: createTextEdit('description'),
+  editNotes: createTextEdit('notes'),
 
-  moveBox: withBox(async ({ device }, box) => {
+  moveBox: createBoxEdit(async ({ device }, box) => {
     const location = (await listLocations(device)).find(({ id }) => id !== box.locationId);
     if (location) await editBox(device, box.id, { locationId: location.id });
   }),
 
-  addPhoto: withBox(async ({ device, log, text }, box) => {
+  addPhoto: createBoxEdit(async ({ device, log, text }, box) => {
     if (box.photos.length >= MAX_PHOTO_COUNT) return;
     await addPhoto(device, box.id, text);
     const { photos } = await readBox(device, box.id);
     log.photoBoxIds.set(photos[photos.length - 1].id, box.id);
   }),
 
-  removePhoto: withBox(async ({ device, log }, box) => {
+  removePhoto: createBoxEdit(async ({ device, log }, box) => {
     await editBox(device, box.id, { photos: toBoxInput(box).photos.slice(1) });
     log.photoBoxIds.delete(box.photos[0]?.id);
   }),
 
-  reorderPhotos: withBox(({ device }, box) =>
+  reorderPhotos: createBoxEdit(({ device }, box) =>
     editBox(device, box.id, { photos: toBoxInput(box).photos.reverse() }),
   ),
 
-  registerLabel: withBox(async ({ device, log, text }, box) => {
+  registerLabel: createBoxEdit(async ({ device, log, text }, box) => {
     await saveImageLabel(device, box.id, text);
     log.labelFileNames.set(box.id, (await readBox(device, box.id)).label!.fileName);
   }),
 
-  createBox: withTarget(listLocations, async ({ device, log, text }, location) => {
+  async printLabels({ device }: EditContext) {
+    await addMissingQrLabels(device, await listAllBoxIds(device));
+  },
+
+  createBox: createRecordEdit(listLocations, async ({ device, log, text }, location) => {
     const boxId = await seedBox(device, { name: text, locationId: location.id });
     log.boxes.set(boxId, await readBox(device, boxId));
   }),
 
-  deleteBox: withTarget(listAllBoxIds, async ({ device, log }, boxId) => {
+  deleteBox: createRecordEdit(listAllBoxIds, async ({ device, log }, boxId) => {
     await deleteBoxes(device, [boxId]);
     logBoxDeletion(log, boxId);
   }),
 
-  createLocation: withTarget(listSpaces, async ({ device, log, text }, space) => {
+  createLocation: createRecordEdit(listSpaces, async ({ device, log, text }, space) => {
     log.containerNames.set(await seedLocation(device, { spaceId: space.id, name: text }), text);
   }),
 
-  renameLocation: withTarget(listLocations, async ({ device, log, text }, location) => {
+  renameLocation: createRecordEdit(listLocations, async ({ device, log, text }, location) => {
     await updateLocation(device, location.id, { name: text, note: '' });
     log.containerNames.set(location.id, text);
   }),
 
-  deleteLocation: withTarget(listLocations, async ({ device, log }, location) => {
+  deleteLocation: createRecordEdit(listLocations, async ({ device, log }, location) => {
     if (location.boxCount > 0) return;
     await deleteLocation(device, location.id);
     log.containerNames.set(location.id, null);
@@ -117,12 +122,12 @@ export const EDITS = {
     log.containerNames.set(await seedSpace(device, { name: text }), text);
   },
 
-  renameSpace: withTarget(listSpaces, async ({ device, log, text }, space) => {
+  renameSpace: createRecordEdit(listSpaces, async ({ device, log, text }, space) => {
     await updateSpace(device, space.id, { name: text });
     log.containerNames.set(space.id, text);
   }),
 
-  deleteSpace: withTarget(listSpaces, async ({ device, log }, space) => {
+  deleteSpace: createRecordEdit(listSpaces, async ({ device, log }, space) => {
     const boxIds = await listBoxIds(device, { spaceId: space.id });
     const containers = [space, ...(await listLocations(device, space.id))];
     await deleteSpace(device, space.id);

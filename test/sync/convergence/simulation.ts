@@ -6,7 +6,7 @@ import { createEditLog } from './editLog';
 import { EDITS, type EditName } from './edits';
 import { DEVICE_COUNT, type Interference, type Step } from './history';
 
-/** Small enough for a fault to land between the pages of a pull. */
+/** Small enough for a fault to occur between the pages of a pull. */
 const PAGE_SIZE = 4;
 const MAX_SETTLING_ROUND_COUNT = 6;
 const INITIAL_EDITS: EditName[] = [

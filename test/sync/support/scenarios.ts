@@ -1,5 +1,6 @@
+import type { BoxInput } from '../../../src/database/inputSchemas';
 import { seedBox } from '../../factories';
-import { addPhoto, saveImageLabel } from './deviceActions';
+import { addPhoto, editBox, saveImageLabel } from './deviceActions';
 import { createTestCloud, type TestCloudOptions } from './testCloud';
 import { createEnabledDevice, runCycles } from './testDevice';
 
@@ -25,5 +26,18 @@ export async function createDevicesWithImages(options?: TestCloudOptions) {
   await runCycles(phone, tablet);
   phone.transport.reset();
   cloud.advanceTime();
+  return devices;
+}
+
+/** As `createSyncedDevices`, with an unsent edit on the phone and a later one on the tablet. */
+export async function editOnBothDevices(
+  earlierEdit: Partial<BoxInput> = { description: 'Tent, stove' },
+  laterEdit: Partial<BoxInput> = { description: 'Tent, lamp' },
+) {
+  const devices = await createSyncedDevices();
+  const { cloud, phone, tablet, boxId } = devices;
+  await editBox(phone, boxId, earlierEdit);
+  cloud.advanceTime();
+  await editBox(tablet, boxId, laterEdit);
   return devices;
 }

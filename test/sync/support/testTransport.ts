@@ -6,22 +6,22 @@ export const UPLOAD = 'PUT /media/';
 export const DOWNLOAD = 'GET /media/';
 export const ANY_ROUTE = '';
 
-/** Runs in place of a request. `forward` sends that request to the backend. */
-export type Interceptor = (forward: () => Promise<Response>) => Promise<Response>;
+/** Replaces a request. `forwardRequest` sends that request to the backend. */
+export type Interceptor = (forwardRequest: () => Promise<Response>) => Promise<Response>;
 
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('Connection refused'));
 
-export const dropResponse: Interceptor = async (forward) => {
-  await forward();
+export const dropResponse: Interceptor = async (forwardRequest) => {
+  await forwardRequest();
   throw new TypeError('Connection reset');
 };
 
 export function runBeforeRequest(action: () => Promise<unknown>): Interceptor {
-  return (forward) => action().then(forward);
+  return (forwardRequest) => action().then(forwardRequest);
 }
 
 export function runBeforeResponse(action: () => Promise<unknown>): Interceptor {
-  return (forward) => forward().finally(action);
+  return (forwardRequest) => forwardRequest().finally(action);
 }
 
 /** One device's connection to the backend: it logs requests and injects faults. */
@@ -51,12 +51,12 @@ export function createTestTransport(backendFetch: typeof fetch) {
       transport.routes.push(route);
       if (route === PUSH) transport.pushes.push(await request.clone().json());
 
-      const forward = () => backendFetch(request);
-      if (transport.isOffline) return dropRequest(forward);
+      const forwardRequest = () => backendFetch(request);
+      if (transport.isOffline) return dropRequest(forwardRequest);
       const match = interceptions.find((interception) => route.startsWith(interception.route));
-      if (!match || match.skipCount-- > 0) return forward();
+      if (!match || match.skipCount-- > 0) return forwardRequest();
       interceptions = interceptions.filter((interception) => interception !== match);
-      return match.interceptor(forward);
+      return match.interceptor(forwardRequest);
     },
   };
   return transport;

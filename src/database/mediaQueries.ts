@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, isNull, ne, not, type SQL } from 'drizzle-orm';
-import { isLive, isOneOf } from '../../database/conditions';
-import type { QueryExecutor } from '../../database/database';
-import { labelReferences, photos } from '../../database/schema';
+import { isLive, isOneOf } from './conditions';
+import type { QueryExecutor } from './database';
+import { labelReferences, photos } from './schema';
 
 /** The tables whose rows name an image. */
 const MEDIA_SOURCES = [
@@ -12,13 +12,14 @@ const MEDIA_SOURCES = [
 type MediaCondition = (source: (typeof MEDIA_SOURCES)[number]) => SQL | undefined;
 type MediaColumns = Partial<Pick<typeof photos.$inferSelect, 'fileName' | 'uploadState'>>;
 
-async function selectMediaIds(executor: QueryExecutor, buildCondition: MediaCondition) {
+/** Returns the media ids that live records name. */
+export async function selectMediaIds(executor: QueryExecutor, buildCondition?: MediaCondition) {
   const mediaIds: (string | null)[][] = [];
   for (const source of MEDIA_SOURCES) {
     const rows = await executor
       .select({ mediaId: source.mediaId })
       .from(source.table)
-      .where(and(isNotNull(source.mediaId), isLive(source.table), buildCondition(source)));
+      .where(and(isNotNull(source.mediaId), isLive(source.table), buildCondition?.(source)));
     mediaIds.push(rows.map((row) => row.mediaId));
   }
   return mediaIds.flat().filter((mediaId) => mediaId !== null);
