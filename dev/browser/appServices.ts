@@ -40,6 +40,7 @@ export async function createBrowserServices(
     fileSharer: createBrowserFileSharer(),
     linking: createBrowserLinking(),
     haptics: { playFeedback() {} },
+    systemAppearance: { setColorScheme() {} },
     network: createDeviceNetwork(),
     fetch: fetch.bind(window),
     apiBaseUrl,

@@ -13,6 +13,7 @@ import type { PhotoPicker } from './photoPicker';
 import type { Printer } from './printer';
 import type { QrCodeReader } from './qrCodeReader';
 import type { SettingsStorage } from './settingsStorage';
+import type { SystemAppearance } from './systemAppearance';
 import type { TextRecognizer } from './textRecognizer';
 import type { TokenStorage } from './tokenStorage';
 import type { ViewCapturer } from './viewCapturer';
@@ -36,6 +37,7 @@ export interface AppServices {
   billing: Billing;
   linking: Linking;
   haptics: Haptics;
+  systemAppearance: SystemAppearance;
   network: Network;
   fetch: typeof fetch;
   /** Empty in a build without a server address. */

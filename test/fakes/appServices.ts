@@ -48,6 +48,7 @@ export function createFakeServices() {
     billing: createFakeBilling(),
     linking: createFakeLinking(),
     haptics: createFakeHaptics(),
+    systemAppearance: { setColorScheme() {} },
     network: createFakeNetwork(),
     fetch: rejectRequest,
     apiBaseUrl: 'https://api.whichbox.test',

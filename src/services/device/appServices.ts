@@ -16,6 +16,7 @@ import { createDevicePhotoPicker } from './photoPicker';
 import { createDevicePrinter } from './printer';
 import { createDeviceQrCodeReader } from './qrCodeReader';
 import { openDeviceSqlConnection } from './sqlConnection';
+import { createDeviceSystemAppearance } from './systemAppearance';
 import { createDeviceTextRecognizer } from './textRecognizer';
 import { createDeviceTokenStorage } from './tokenStorage';
 import { createDeviceViewCapturer } from './viewCapturer';
@@ -40,6 +41,7 @@ export function createDeviceServices(apiBaseUrl: string): AppServices {
     billing: createDeviceBilling(),
     linking: createDeviceLinking(),
     haptics: createDeviceHaptics(),
+    systemAppearance: createDeviceSystemAppearance(),
     network: createDeviceNetwork(),
     fetch,
     apiBaseUrl,
