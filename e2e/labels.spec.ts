@@ -1,7 +1,7 @@
 import { getCandidates, openScan, openShowLabel, saveLabel } from './scanning/actions';
-import { pressButton } from './support/controls';
 import { renderMarkerOutline, renderText, renderTiltedIcon } from './scanning/labelImages';
 import { openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => openApp(page, { sample: 'free' }));

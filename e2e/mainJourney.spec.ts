@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { getCandidates, openScan, saveLabel, screenshotQrLabel } from './scanning/actions';
-import { pressButton } from './support/controls';
 import { openApp, reloadApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const PHOTO_PATH = path.join(__dirname, '../dev/samples/photos/tent.jpg');

@@ -6,9 +6,9 @@ import {
   pickLibraryPhoto,
   screenshotQrLabel,
 } from './scanning/actions';
-import { pressButton } from './support/controls';
 import { renderQrCode, renderText, renderTiltedIcon, stackImages } from './scanning/labelImages';
 import { openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 async function getSampleQrLabel(page: Page) {

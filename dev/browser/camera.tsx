@@ -1,6 +1,5 @@
 import { prepareZXingModule } from 'barcode-detector';
 import { useEffect, useRef } from 'react';
-
 import type { Camera, CameraPreviewProps } from '../../src/services/camera';
 import { createDeviceCamera } from '../../src/services/device/camera';
 

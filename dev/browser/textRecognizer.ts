@@ -1,5 +1,4 @@
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
-
 import type { TextRecognizer } from '../../src/services/textRecognizer';
 
 /** Tesseract reads texture and drawings as characters, at a confidence (0 to 100) below this. */

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { openShowLabel } from '../scanning/actions';
-import { pressButton } from '../support/controls';
 import { renderMarkerOutline, renderQrCode, renderText } from '../scanning/labelImages';
 import { setDevOptions } from '../support/app';
+import { pressButton } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
 async function openOutlineCamera(page: Page) {

@@ -1,11 +1,11 @@
 import { getCandidates, openScan, pickLibraryPhoto, submitTypedLabel } from '../scanning/actions';
-import { pressButton } from '../support/controls';
 import {
   renderMarkerOutline,
   renderQrCode,
   renderText,
   renderTiltedIcon,
 } from '../scanning/labelImages';
+import { pressButton } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
 const parameters = { sample: 'free' } as const;

@@ -52,9 +52,12 @@ test('ignores the camera after matching has stopped', () => {
   expect(listBoxIds(session)).toEqual(['iconBox']);
 });
 
-test.each(['typingStarted', 'photoRequested'])('ignores the camera after %s', (type) => {
-  expect(listBoxIds(reduceEvents({ type }, qrCodeMatched))).toEqual([]);
-});
+test.each(['typingStarted', 'photoRequested', 'dismissed'])(
+  'ignores the camera after %s',
+  (type) => {
+    expect(listBoxIds(reduceEvents({ type }, qrCodeMatched))).toEqual([]);
+  },
+);
 
 test('stops matching when a candidate is opened', () => {
   expect(isCameraMatching(reduceEvents(qrCodeMatched, { type: 'candidateOpened' }))).toBe(false);

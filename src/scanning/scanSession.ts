@@ -15,7 +15,7 @@ export interface PhotoScanResult extends ScanResult {
  * label, and then the rows stop changing.
  */
 export type ScanPhase =
-  'searching' | 'matched' | 'confirming' | 'finished' | 'typing' | 'readingPhoto';
+  'searching' | 'matched' | 'confirming' | 'finished' | 'typing' | 'readingPhoto' | 'paused';
 
 export interface ScanSession extends PhotoScanResult {
   phase: ScanPhase;
@@ -34,6 +34,7 @@ export type ScanEvent =
   | { type: 'textSubmitted'; result: ScanResult }
   | { type: 'candidateOpened' }
   | { type: 'boxesChanged'; liveBoxIds: Set<string> }
+  | { type: 'dismissed' }
   | { type: 'restarted' };
 
 export const INITIAL_SCAN_SESSION: ScanSession = {
@@ -74,6 +75,8 @@ export function reduceScanSession(session: ScanSession, event: ScanEvent): ScanS
       return { ...session, phase: 'finished' };
     case 'boxesChanged':
       return removeDeletedBoxes(session, event.liveBoxIds);
+    case 'dismissed':
+      return { ...INITIAL_SCAN_SESSION, phase: 'paused' };
     case 'restarted':
       return INITIAL_SCAN_SESSION;
   }

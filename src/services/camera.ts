@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-
 import type { ImageSource } from './frameExtractor';
 
 /** `undetermined` means that the user has not answered the system prompt yet. */

@@ -1,5 +1,4 @@
 import UPNG from 'upng-js';
-
 import { FRAME_SIZE_PX } from '../../src/matching/visualHash';
 import type { FrameExtractor } from '../../src/services/frameExtractor';
 import type { FakeFileStorage } from './fileStorage';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { BUILT_IN_ICONS, type BuiltInIconKey } from '../../src/matching/builtInIcons';
 import { renderIconFrame } from '../../scripts/builtInIcons/renderIconFrame';
+import { BUILT_IN_ICONS, type BuiltInIconKey } from '../../src/matching/builtInIcons';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeFileStorage } from '../fakes/fileStorage';
 import { createFakeFrameExtractor } from '../fakes/frameExtractor';

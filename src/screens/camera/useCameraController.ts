@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { createFrameCapture } from '../../scanning/frameCapture';
 import type { CameraHandle } from '../../services/camera';
@@ -33,7 +34,7 @@ export function useCameraController({ headerHeight, controlsHeight, bottomInset 
   const [handle, setHandle] = useState<CameraHandle | null>(null);
   const isRunning = isVisible && permission === 'granted' && !hasFailed;
 
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const top = useSafeAreaInsets().top + headerHeight;
   const bottom = bottomInset + controlsHeight;
   const layout = useMemo(

@@ -16,15 +16,15 @@ export function useCameraPermission(isVisible: boolean) {
     setPermission(await camera.requestPermission().catch(() => 'denied' as const));
   }
 
-  const refreshPermission = useEffectEvent(async () => {
-    const currentPermission = await camera.getPermission().catch(() => 'undetermined' as const);
+  const handlePermissionRead = useEffectEvent((currentPermission: CameraPermission) => {
     setPermission(currentPermission);
-    if (currentPermission !== 'granted' && !hasRequestedRef.current) await requestPermission();
+    if (currentPermission !== 'granted' && !hasRequestedRef.current) void requestPermission();
   });
 
   useEffect(() => {
-    if (isVisible) void refreshPermission();
-  }, [isVisible]);
+    if (!isVisible) return;
+    camera.getPermission().then(handlePermissionRead, () => handlePermissionRead('undetermined'));
+  }, [camera, isVisible]);
 
   return { permission, requestPermission };
 }

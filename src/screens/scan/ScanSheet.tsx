@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,8 @@ import { spacing } from '../../theme/metrics';
 
 interface Props {
   onClose: () => void;
-  children: ReactNode;
+  /** `hasOpened` becomes true when the opening animation ends. */
+  children: (hasOpened: boolean) => ReactNode;
 }
 
 /**
@@ -23,6 +24,7 @@ export function ScanSheet({ onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const [hasOpened, setHasOpened] = useState(false);
   useHiddenTabBar(true);
   useBackButton(onClose, useIsFocused());
 
@@ -38,16 +40,19 @@ export function ScanSheet({ onClose, children }: Props) {
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.screen}
+        onChange={() => setHasOpened(true)}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            // A flattened view would not receive VoiceOver's escape gesture.
+            collapsable={false}
             role="dialog"
             aria-label={t('scan.title')}
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: bottomInset }]}
           >
-            {children}
+            {children(hasOpened)}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

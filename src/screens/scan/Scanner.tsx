@@ -19,14 +19,14 @@ interface Props {
 export function Scanner({ labelIndex, hasLabels }: Props) {
   const navigation = useNavigation();
   const camera = useCameraController({
-    headerHeight: 0,
+    headerHeight: 48,
     controlsHeight: 204,
     bottomInset: useTabBarClearance(),
   });
   const { session, dispatch, ...scan } = useScanSession(labelIndex, camera);
   const isSearching = session.phase === 'searching';
   const isReadingPhoto = session.phase === 'readingPhoto';
-  const isSheetOpen = !isSearching && !isReadingPhoto;
+  const isSheetOpen = session.source !== null || session.phase === 'typing';
   const recognizedText = session.recognizedLines.join('\n');
 
   const restart = () => dispatch({ type: 'restarted' });
@@ -80,22 +80,25 @@ export function Scanner({ labelIndex, hasLabels }: Props) {
       </LabelCamera>
 
       {isSheetOpen && (
-        <ScanSheet onClose={restart}>
-          {session.phase === 'typing' ? (
-            <LabelTextEntry
-              initialText={recognizedText}
-              onSubmit={scan.scanTypedText}
-              onCancel={() => dispatch({ type: 'typingCancelled' })}
-            />
-          ) : (
-            <ScanResults
-              session={session}
-              onOpenBox={openBox}
-              onOpenSearch={openSearch}
-              onEditText={startTyping}
-              onScanAgain={restart}
-            />
-          )}
+        <ScanSheet onClose={() => dispatch({ type: 'dismissed' })}>
+          {(hasOpened) =>
+            session.phase === 'typing' ? (
+              <LabelTextEntry
+                initialText={recognizedText}
+                shouldFocus={hasOpened}
+                onSubmit={scan.scanTypedText}
+                onCancel={() => dispatch({ type: 'typingCancelled' })}
+              />
+            ) : (
+              <ScanResults
+                session={session}
+                onOpenBox={openBox}
+                onOpenSearch={openSearch}
+                onEditText={startTyping}
+                onScanAgain={restart}
+              />
+            )
+          }
         </ScanSheet>
       )}
     </>

@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ToastProvider';
-import { UNKNOWN_CODE_NOTICE_MS } from '../../config/scanning';
+import { RESUME_DELAY_MS, UNKNOWN_CODE_NOTICE_MS } from '../../config/scanning';
 import { matchQrPayload, matchRecognizedLines, type LabelIndex } from '../../matching/labelIndex';
 import { startCaptureLoop } from '../../scanning/captureLoop';
 import { getFullRect } from '../../scanning/cropRect';
@@ -44,6 +44,12 @@ export function useScanSession(labelIndex: LabelIndex, camera: CameraController)
   useEffect(() => {
     if (hasCandidates) services.haptics.playFeedback('impact');
   }, [hasCandidates, services]);
+
+  useEffect(() => {
+    if (session.phase !== 'paused') return;
+    const timer = setTimeout(() => dispatch({ type: 'restarted' }), RESUME_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [session.phase]);
 
   // Each further scan of the code restarts the timer, so the notice stays while it is in view.
   useEffect(() => {

@@ -1,7 +1,6 @@
 import { Camera as ExpoCamera, CameraView, type BarcodeSettings } from 'expo-camera';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-
 import type { Camera, CameraPreviewProps, Picture } from '../camera';
 
 /** One of the presets that iOS accepts. The default is the sensor's full resolution. */

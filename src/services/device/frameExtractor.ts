@@ -1,5 +1,4 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
 import { FRAME_IMAGE_QUALITY, MAX_FRAME_IMAGE_SIDE_PX } from '../../config/scanning';
 import { FRAME_SIZE_PX } from '../../matching/visualHash';
 import { getCenteredSquare } from '../../scanning/cropRect';

@@ -1,5 +1,4 @@
 import { scanFromURLAsync } from 'expo-camera';
-
 import type { QrCodeReader } from '../qrCodeReader';
 
 export function createDeviceQrCodeReader(): QrCodeReader {

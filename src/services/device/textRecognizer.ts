@@ -1,5 +1,4 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-
 import type { TextRecognizer } from '../textRecognizer';
 
 /** Recognises Latin script on the device with ML Kit. */

@@ -10,7 +10,7 @@ async function openOutlineCamera(iconKey) {
   const app = await openShowLabel('Outline/Icon');
   if (iconKey)
     await act(async () => app.services.frameExtractor.setPngBase64(await renderIconPng(iconKey)));
-  await app.pressButtons('Photograph my own label');
+  await pressButtons('Photograph my own label');
   return app;
 }
 

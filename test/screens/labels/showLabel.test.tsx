@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButtons, pressControl } from '../../support/controls';
 import { BUILT_IN_ICONS } from '../../../src/matching/builtInIcons';
+import { fillField, pressButtons, pressControl } from '../../support/controls';
 import { PAW_LABEL } from '../scan/support';
 import { openShowLabel } from './support';
 

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { listLabels } from '../../../src/database/labelRepository';
 import { seedBox } from '../../factories';
 import { renderApp } from '../../renderApp';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButtons } from '../../support/controls';
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SYSTEM_SETTINGS_URL } from '../../fakes/linking';
+import { pressButtons } from '../../support/controls';
 import { openScan } from './support';
 
 afterEach(() => {

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { pressButtons } from '../../support/controls';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createQrPayload } from '../../../src/matching/qrPayload';
 import { seedBox, seedLocation, seedSpace } from '../../factories';
+import { pressButtons } from '../../support/controls';
 import { renderIconPng } from '../../support/scanning';
 import { findButton, openScan, PAW_LABEL } from './support';
 
@@ -47,6 +47,16 @@ test('resumes scanning after Scan again', async () => {
 
   expect(await findButton(/^Plates/)).toBeOnTheScreen();
   expect(screen.getByText('1 possible box')).toBeOnTheScreen();
+});
+
+test('resumes scanning after the sheet is dismissed', async () => {
+  const { services } = await scanSeededQrCode();
+
+  fireEvent(await screen.findByLabelText('Scan Label'), 'accessibilityEscape');
+  services.textRecognizer.setLines(['KITCHEN 2']);
+
+  expect(await findButton(/^Plates/)).toBeOnTheScreen();
+  expect(screen.queryByText('Camping gear')).toBeNull();
 });
 
 test('finds a relabelled box by its old QR code', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '../../support/controls';
 import { createQrPayload } from '../../../src/matching/qrPayload';
+import { fillField, pressButtons } from '../../support/controls';
 import { findButton, openScan } from './support';
 
 async function openScanWithoutCamera() {

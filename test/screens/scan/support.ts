@@ -24,6 +24,7 @@ export async function openScan({ seed = seedLabelledBoxes, prepareFakes } = {}) 
     },
   });
   await pressControl('tab', 'Scan');
+  await findButton('Type the label');
 
   async function scanQrCode(payload) {
     await screen.findByText('Point at a label');
