@@ -13,6 +13,6 @@ module.exports = ({ projectRoot }) => {
     version,
     userInterfaceStyle,
     platforms: ['ios', 'android', 'web'],
-    web: { favicon: '../assets/icon.png' },
+    web: { favicon: path.join(projectRoot, '../assets/icon.png') },
   };
 };
