@@ -43,6 +43,7 @@ describe('scoreTextMatch', () => {
     ['TOYZ', 'TOYS'],
     ['TOY', 'TOYS'],
     ['TOYS', 'TOY'],
+    ['TOZZ BOX', 'TOYS BOX'],
   ])('accepts %s for %s at exactly 0.75', (line, label) => {
     expect(scoreTextMatch([line], label)).toBe(0.75);
   });

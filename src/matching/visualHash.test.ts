@@ -1,6 +1,6 @@
 import { toDataURL } from 'qrcode';
-import { decodePngFrame } from './decodeFrame';
 import { CARDBOARD, drawFrame, LETTER_F, PAPER } from '../../test/support/grayscaleFrames';
+import { decodePngFrame } from './decodeFrame';
 import { computeQueryHashes, computeReferenceHash, findVisualReference } from './visualHash';
 import { parseHash, scoreVisualMatch } from './visualMatch';
 
@@ -62,8 +62,8 @@ test('does not match a mirror image', () => {
   expect(scoreAgainstLetterF(drawFrame(mirroredShape))).toBe(0);
 });
 
-test('returns no hash for a QR code', async () => {
-  const dataUrl = await toDataURL('box:7f3c1b52-9a0e-4c7d-8f21-5d6e7a8b9c0d');
+test('returns no hash for the even texture of a QR code', async () => {
+  const dataUrl = await toDataURL('box:7f3c1b52-9a0e-4c7d-8f21-5d6e7a8b9c0d', { margin: 8 });
   const frame = decodePngFrame(dataUrl.split(',')[1]);
   expect(computeReferenceHash(frame, 'photo')).toBeNull();
   expect(computeQueryHashes(frame)).toEqual([]);
