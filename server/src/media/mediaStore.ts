@@ -4,7 +4,7 @@ export interface MediaStore {
   putObject(key: string, bytes: Buffer): Promise<void>;
   /** Returns null if there is no such object. */
   getObject(key: string): Promise<Buffer | null>;
-  /** Succeeds if there is no such object. Also removes the remains of an interrupted write. */
+  /** Succeeds if there is no such object. Also deletes a partially written object. */
   deleteObject(key: string): Promise<void>;
   listKeys(): Promise<string[]>;
 }

@@ -1,15 +1,10 @@
 import { and, eq, lte, not, sql } from 'drizzle-orm';
 
-import {
-  bindUuidArray,
-  matchesAnyUuid,
-  type Database,
-  type QueryExecutor,
-} from '../database/database.js';
+import { bindUuidArray, type Database, type QueryExecutor } from '../database/database.js';
 import { objectDeletions } from '../database/schema.js';
 import type { MediaStore } from './mediaStore.js';
 
-const DELETION_BATCH_SIZE = 20;
+const CONCURRENT_DELETION_COUNT = 5;
 
 const isDeletionDue = lte(objectDeletions.dueAt, sql`now()`);
 
@@ -37,6 +32,25 @@ export async function cancelObjectDeletion(
   if (rowCount === 0) throw new Error(`Object deletion is already due: objectKey=${objectKey}`);
 }
 
+/** A failed deletion moves to the end of the queue, so that it never blocks the others. */
+async function deleteScheduledObject(
+  database: Database,
+  mediaStore: MediaStore,
+  objectKey: string,
+) {
+  const matchesKey = eq(objectDeletions.objectKey, objectKey);
+  try {
+    await mediaStore.deleteObject(objectKey);
+  } catch (error) {
+    await database
+      .update(objectDeletions)
+      .set({ dueAt: sql`now()` })
+      .where(matchesKey);
+    throw error;
+  }
+  await database.delete(objectDeletions).where(matchesKey);
+}
+
 /** Deleting an object is idempotent, so several instances may run this at once. */
 export async function deleteDueObjects(
   database: Database,
@@ -48,13 +62,14 @@ export async function deleteDueObjects(
       .select()
       .from(objectDeletions)
       .where(isDeletionDue)
-      .limit(DELETION_BATCH_SIZE);
+      .orderBy(objectDeletions.dueAt)
+      .limit(CONCURRENT_DELETION_COUNT);
     if (rows.length === 0) return;
 
-    const objectKeys = rows.map((row) => row.objectKey);
-    await Promise.all(objectKeys.map((objectKey) => mediaStore.deleteObject(objectKey)));
-    await database
-      .delete(objectDeletions)
-      .where(matchesAnyUuid(objectDeletions.objectKey, objectKeys));
+    const results = await Promise.allSettled(
+      rows.map(({ objectKey }) => deleteScheduledObject(database, mediaStore, objectKey)),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   }
 }

@@ -30,18 +30,21 @@ export function createS3Client(config: S3Config): S3Client {
 
 export function createS3MediaStore(config: S3Config): MediaStore {
   const client = createS3Client(config);
-  const locateObject = (key: string) => ({ Bucket: config.S3_BUCKET, Key: formatObjectPath(key) });
+  const getObjectInput = (key: string) => ({
+    Bucket: config.S3_BUCKET,
+    Key: formatObjectPath(key),
+  });
 
   return {
     async putObject(key, bytes) {
       await client.send(
-        new PutObjectCommand({ ...locateObject(key), Body: bytes, ContentType: 'image/jpeg' }),
+        new PutObjectCommand({ ...getObjectInput(key), Body: bytes, ContentType: 'image/jpeg' }),
       );
     },
 
     async getObject(key) {
       try {
-        const { Body } = await client.send(new GetObjectCommand(locateObject(key)));
+        const { Body } = await client.send(new GetObjectCommand(getObjectInput(key)));
         return Body ? Buffer.from(await Body.transformToByteArray()) : null;
       } catch (error) {
         if (error instanceof NoSuchKey) return null;
@@ -50,7 +53,7 @@ export function createS3MediaStore(config: S3Config): MediaStore {
     },
 
     async deleteObject(key) {
-      await client.send(new DeleteObjectCommand(locateObject(key)));
+      await client.send(new DeleteObjectCommand(getObjectInput(key)));
     },
 
     async listKeys() {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 
 import { objectDeletions, users } from '../../src/database/schema.js';
-import { deleteDueObjects } from '../../src/media/objectDeletions.js';
+import { deleteDueObjects, scheduleObjectDeletions } from '../../src/media/objectDeletions.js';
 import { expectError } from '../support/apiClient.js';
 import { test } from '../support/fixtures.js';
 import {
@@ -91,6 +91,19 @@ test('deletes the object of a box that is deleted during the upload', async ({
   expect(await mediaStore.listKeys()).toEqual([]);
 });
 
+test('does not acknowledge an upload whose object was deleted before its commit', async ({
+  device,
+  database,
+  mediaStore,
+}) => {
+  const { photo } = await pushBoxWithPhoto(device);
+  runAfterNextWrite(mediaStore, () => deleteAllScheduledObjects(database, mediaStore));
+
+  expectError(await device.uploadMedia(photo.id, createJpeg()), 500, 'internal_error');
+
+  expect((await device.pull()).missingMediaIds).toEqual([photo.id]);
+});
+
 test('keeps and counts one object of two concurrent uploads', async ({
   device,
   database,
@@ -117,4 +130,22 @@ test('retries a deletion that failed', async ({ server, device, database, mediaS
   await deleteDueObjects(database, mediaStore);
 
   expect(await mediaStore.listKeys()).toEqual([]);
+});
+
+test('deletes the other objects when one deletion always fails', async ({
+  database,
+  mediaStore,
+}) => {
+  const [failingKey, ...otherKeys] = Array.from({ length: 50 }, () => randomUUID());
+  await scheduleObjectDeletions(database, [failingKey], 0);
+  await scheduleObjectDeletions(database, otherKeys, 0);
+  vi.spyOn(mediaStore, 'deleteObject').mockImplementation(async (key) => {
+    if (key === failingKey) throw new Error('Permission denied');
+  });
+
+  for (let runIndex = 0; runIndex < 2; runIndex++) {
+    await expect(deleteDueObjects(database, mediaStore)).rejects.toThrow('Permission denied');
+  }
+
+  expect(await database.select().from(objectDeletions)).toMatchObject([{ objectKey: failingKey }]);
 });

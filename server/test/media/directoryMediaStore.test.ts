@@ -13,17 +13,27 @@ import { createTemporaryDirectory } from '../support/resources.js';
 
 testMediaStoreContract(async () => openDirectoryMediaStore(await createTemporaryDirectory()));
 
-test('hides and deletes the file of an interrupted write', async () => {
+async function simulateInterruptedWrite() {
   const directory = await createTemporaryDirectory();
   const store = await openDirectoryMediaStore(directory);
   const key = randomUUID();
   const temporaryPath = join(directory, `${formatObjectPath(key)}.tmp`);
   await mkdir(dirname(temporaryPath));
   await writeFile(temporaryPath, createJpeg());
+  return { store, key, temporaryPath };
+}
+
+test('returns no object for an interrupted write', async () => {
+  const { store, key } = await simulateInterruptedWrite();
 
   expect(await store.getObject(key)).toBeNull();
   expect(await store.listKeys()).toEqual([]);
+});
+
+test('deletes the temporary file of an interrupted write', async () => {
+  const { store, key, temporaryPath } = await simulateInterruptedWrite();
 
   await store.deleteObject(key);
+
   expect(existsSync(temporaryPath)).toBe(false);
 });
