@@ -3,7 +3,7 @@ CREATE TABLE "entitlements" (
 	"purchase_id_hash" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"product_id" text NOT NULL,
-	"expires_at" timestamp with time zone,
+	"expires_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "entitlements_store_purchase_id_hash_pk" PRIMARY KEY("store","purchase_id_hash")
 );
 --> statement-breakpoint
@@ -66,14 +66,12 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "entitlements_user_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_missing_index" ON "media" USING btree ("user_id") WHERE "media"."object_key" is null;--> statement-breakpoint
 CREATE INDEX "object_deletions_due_index" ON "object_deletions" USING btree ("due_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "records_cursor_index" ON "records" USING btree ("user_id","server_timestamp");--> statement-breakpoint
-CREATE INDEX "records_parent_index" ON "records" USING btree ("user_id","parent_id") WHERE "records"."parent_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "records_cursor_index" ON "records" USING btree ("user_id","server_timestamp") WHERE "records"."server_timestamp" > 0;--> statement-breakpoint
+CREATE INDEX "records_box_photo_index" ON "records" USING btree ("user_id","parent_id") WHERE "records"."type" = 'photo';--> statement-breakpoint
 CREATE INDEX "records_media_index" ON "records" USING btree ("user_id","media_id") WHERE "records"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "records_tombstone_index" ON "records" USING btree ("server_timestamp") WHERE "records"."deleted";--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");

@@ -22,7 +22,7 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     statement_timeout: QUERY_TIMEOUT_MS,
-    // Releases the row locks of an instance that disappeared without closing its sockets.
+    // Releases the row locks of an instance that crashed without closing its sockets.
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
 

@@ -17,7 +17,10 @@ import {
 import type { ProductId, Store } from '../entitlements/schemas.js';
 import type { RecordType, SyncRecord } from '../sync/recordSchemas.js';
 
-/** Every write to an account's records or media first locks its row here. */
+/**
+ * Every write to an account's records or media first locks its row here. That replaces a foreign
+ * key on those two tables, which would repeat the lookup for each row of a push.
+ */
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   email: text('email').notNull().unique(),
@@ -59,7 +62,8 @@ export const entitlements = pgTable(
     purchaseIdHash: text('purchase_id_hash').notNull(),
     userId: createUserIdColumn(),
     productId: text('product_id').$type<ProductId>().notNull(),
-    expiresAt: timestamp('expires_at', { withTimezone: true }),
+    /** The expiry of the purchase or of its verification, whichever is earlier. */
+    expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.purchaseIdHash] }),
@@ -70,7 +74,7 @@ export const entitlements = pgTable(
 export const records = pgTable(
   'records',
   {
-    userId: createUserIdColumn(),
+    userId: uuid('user_id').notNull(),
     id: uuid('id').notNull(),
     type: text('type').$type<RecordType>().notNull(),
     updatedAt: bigint('updated_at', { mode: 'number' }).notNull(),
@@ -84,10 +88,13 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id, table.type] }),
-    uniqueIndex('records_cursor_index').on(table.userId, table.serverTimestamp),
-    index('records_parent_index')
+    // Every row meets the predicate. It stops the planner from using this index to find an id.
+    uniqueIndex('records_cursor_index')
+      .on(table.userId, table.serverTimestamp)
+      .where(sql`${table.serverTimestamp} > 0`),
+    index('records_box_photo_index')
       .on(table.userId, table.parentId)
-      .where(sql`${table.parentId} is not null`),
+      .where(sql`${table.type} = 'photo'`),
     index('records_media_index')
       .on(table.userId, table.mediaId)
       .where(sql`${table.mediaId} is not null`),
@@ -101,7 +108,7 @@ export const records = pgTable(
 export const media = pgTable(
   'media',
   {
-    userId: createUserIdColumn(),
+    userId: uuid('user_id').notNull(),
     id: uuid('id').notNull(),
     objectKey: uuid('object_key'),
     byteCount: integer('byte_count').notNull().default(0),

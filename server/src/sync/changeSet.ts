@@ -1,4 +1,10 @@
-import { getMediaId, getOwningBoxId, getRecordKey, isNewerVersion } from './records.js';
+import {
+  getMediaId,
+  getOwningBoxId,
+  getRecordKey,
+  isNewerVersion,
+  type RecordIdentity,
+} from './records.js';
 import type { SyncRecord } from './recordSchemas.js';
 import type { PushResult } from './schemas.js';
 import { createRejection } from './validateRecords.js';
@@ -49,13 +55,14 @@ export class ChangeSet {
    * Tombstones each live photo and label among `candidates` whose box is not loaded and live. An
    * identical stored tombstone is rewritten, so that the device that pushed the orphan pulls it.
    */
-  tombstoneOrphans(candidates: SyncRecord[]): void {
+  tombstoneOrphans(candidates: RecordIdentity[]): void {
     for (const candidate of candidates) {
       const { type, id } = candidate;
       if (type !== 'photo' && type !== 'labelReference') continue;
 
-      const boxId = getOwningBoxId(this.getCurrentRecord(candidate) ?? candidate);
-      if (boxId === null) continue;
+      const record = this.getCurrentRecord(candidate);
+      const boxId = record && getOwningBoxId(record);
+      if (!boxId) continue;
 
       const box = this.getCurrentRecord({ type: 'box', id: boxId });
       if (!box || box.deleted) {
@@ -77,7 +84,7 @@ export class ChangeSet {
     });
   }
 
-  private getCurrentRecord(identity: Pick<SyncRecord, 'type' | 'id'>): SyncRecord | undefined {
+  private getCurrentRecord(identity: RecordIdentity): SyncRecord | undefined {
     const key = getRecordKey(identity);
     return this.changedRecords.get(key) ?? this.storedRecords.get(key);
   }

@@ -2,14 +2,9 @@ import type { Request, Response } from 'express';
 
 import type { AppDependencies } from '../dependencies.js';
 import { parseInput } from '../validation.js';
-import { readPage } from './pull.js';
+import { readPageJson } from './pull.js';
 import { applyPush } from './push.js';
-import {
-  pullQuerySchema,
-  pushEnvelopeSchema,
-  type PullResponse,
-  type PushResponse,
-} from './schemas.js';
+import { pullQuerySchema, pushEnvelopeSchema, type PushResponse } from './schemas.js';
 
 export function createSyncHandlers(dependencies: AppDependencies) {
   return {
@@ -18,9 +13,10 @@ export function createSyncHandlers(dependencies: AppDependencies) {
       response.json(await applyPush(dependencies, response.locals.session.account, envelope));
     },
 
-    pullRecords: async (request: Request, response: Response<PullResponse>) => {
+    pullRecords: async (request: Request, response: Response) => {
       const query = parseInput(pullQuerySchema, request.query);
-      response.json(await readPage(dependencies, response.locals.session.account, query));
+      const pageJson = await readPageJson(dependencies, response.locals.session.account, query);
+      response.type('json').send(pageJson);
     },
   };
 }

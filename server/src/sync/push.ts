@@ -5,7 +5,7 @@ import { runTransaction, type Transaction } from '../database/database.js';
 import type { AppDependencies } from '../dependencies.js';
 import { addReferencedMedia, deleteUnreferencedMedia } from '../media/references.js';
 import { ChangeSet } from './changeSet.js';
-import { findChildRecords, findRecordsByIds, upsertRecords } from './queries.js';
+import { findPhotosByBoxIds, findRecordsByIds, upsertRecords } from './queries.js';
 import { getMediaId, getOwningBoxId } from './records.js';
 import type { PushEnvelope, PushResponse } from './schemas.js';
 import { validateRecords, type ValidationResult } from './validateRecords.js';
@@ -24,16 +24,17 @@ function listAffectedIds(validations: ValidationResult[]): string[] {
 
 /**
  * No earlier push left an orphan, so the only candidates are the records that this push changes
- * and the children of the boxes that it deletes.
+ * and the photos and labels of the boxes that it deletes. A label is loaded with its box's id.
  */
 async function tombstoneOrphans(transaction: Transaction, userId: string, changeSet: ChangeSet) {
   const changedRecords = changeSet.listChangedRecords();
   const deletedBoxIds = changedRecords
     .filter(({ type, deleted }) => type === 'box' && deleted)
     .map(({ id }) => id);
-  const children = await findChildRecords(transaction, userId, deletedBoxIds);
-  changeSet.loadStoredRecords(children);
-  changeSet.tombstoneOrphans([...changedRecords, ...children]);
+  const photos = await findPhotosByBoxIds(transaction, userId, deletedBoxIds);
+  const labels = deletedBoxIds.map((id) => ({ type: 'labelReference', id }) as const);
+  changeSet.loadStoredRecords(photos);
+  changeSet.tombstoneOrphans([...changedRecords, ...photos, ...labels]);
 }
 
 /** Returns the newest server timestamp of the account. */

@@ -1,41 +1,54 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { matchesAnyUuid, type Transaction } from '../database/database.js';
+import { bindUuidArray, matchesAnyUuid, type Transaction } from '../database/database.js';
 import { records } from '../database/schema.js';
 import { getMediaId, getParentId } from './records.js';
 import type { SyncRecord } from './recordSchemas.js';
 
-async function findRecords(transaction: Transaction, userId: string, ...conditions: SQL[]) {
+const RECORD_TYPE_COUNT = 5;
+
+function selectRecords(transaction: Transaction, userId: string, ...conditions: SQL[]) {
   const { type, id, updatedAt, changeId, deleted, fields } = records;
-  const rows = await transaction
+  return transaction
     .select({ type, id, updatedAt, changeId, deleted, fields })
     .from(records)
     .where(and(eq(records.userId, userId), ...conditions));
-  // Every row was validated against its type's schema before it was stored.
-  return rows as SyncRecord[];
 }
 
+/**
+ * Returns the records of any type that have one of `ids`. A lateral subquery with a limit is one
+ * index lookup for each id. `id = any(ids)` scans an account that the statistics underestimate.
+ */
 export async function findRecordsByIds(
   transaction: Transaction,
   userId: string,
   ids: string[],
 ): Promise<SyncRecord[]> {
-  return findRecords(transaction, userId, matchesAnyUuid(records.id, ids));
+  const stored = selectRecords(transaction, userId, eq(records.id, sql`requested_id`))
+    .limit(RECORD_TYPE_COUNT)
+    .as('stored');
+  const { type, id, updatedAt, changeId, deleted, fields } = stored;
+  const rows = await transaction
+    .select({ type, id, updatedAt, changeId, deleted, fields })
+    .from(sql`unnest(${bindUuidArray(ids)}) as requested_id`)
+    .crossJoinLateral(stored);
+  // Every row was validated against its type's schema before it was stored.
+  return rows as SyncRecord[];
 }
 
-export async function findChildRecords(
+export async function findPhotosByBoxIds(
   transaction: Transaction,
   userId: string,
-  parentIds: string[],
+  boxIds: string[],
 ): Promise<SyncRecord[]> {
-  if (parentIds.length === 0) return [];
-  // For a long array the planner cannot infer the predicate of records_parent_index.
-  return findRecords(
+  if (boxIds.length === 0) return [];
+  const rows = await selectRecords(
     transaction,
     userId,
-    isNotNull(records.parentId),
-    matchesAnyUuid(records.parentId, parentIds),
+    eq(records.type, 'photo'),
+    matchesAnyUuid(records.parentId, boxIds),
   );
+  return rows as SyncRecord[];
 }
 
 /** Stores the records under consecutive server timestamps that start at `firstTimestamp`. */

@@ -1,6 +1,8 @@
 import type { SyncRecord } from './recordSchemas.js';
 
-export function getRecordKey({ type, id }: Pick<SyncRecord, 'type' | 'id'>): string {
+export type RecordIdentity = Pick<SyncRecord, 'type' | 'id'>;
+
+export function getRecordKey({ type, id }: RecordIdentity): string {
   return `${type}:${id}`;
 }
 

@@ -38,6 +38,7 @@ test('purges expired tombstones when an instance starts', async ({
   await device.push(box, createTombstone(createBox()));
   const { cursor } = await device.pull();
   clock.now += EXPIRED_AGE_MS;
+  await device.claimEntitlement().expect(200);
 
   await startInstance();
 
@@ -58,6 +59,21 @@ test('subtracts each tombstone from the quota once under concurrent purges', asy
   );
 
   expect(await database.select().from(users)).toMatchObject([{ recordCount: 1 }]);
+});
+
+test('records the purge in the purgedThrough of each account', async ({
+  server,
+  database,
+  clock,
+}) => {
+  const devices = [await server.signInWithPro(), await server.signInWithPro()];
+  for (const device of devices) await device.push(createTombstone(createBox()));
+
+  await purgeExpiredData(database, clock.now + EXPIRED_AGE_MS);
+
+  for (const device of devices) {
+    expect(await device.pull()).toMatchObject({ records: [], purgedThrough: clock.now * 1000 });
+  }
 });
 
 describe('deleted parents', () => {
@@ -119,6 +135,19 @@ describe('a pull after a purge', () => {
     const { cursorAtTombstone } = await purgeNewestRecord(device, database, clock);
 
     expect(await device.pull({ since: cursorAtTombstone })).toMatchObject({ records: [] });
+  });
+
+  test('ends with an empty page after a full page of the remaining records', async ({
+    device,
+    database,
+    clock,
+  }) => {
+    const { cursorAtTombstone } = await purgeNewestRecord(device, database, clock);
+    const { cursor, purgedThrough } = await device.pull({ limit: 2 });
+
+    const lastPage = await device.pull({ since: cursor, purgedThrough, limit: 2 });
+
+    expect(lastPage).toMatchObject({ records: [], hasMore: false, cursor: cursorAtTombstone });
   });
 
   test('pages from 0 through cursors that precede purgedThrough', async ({
