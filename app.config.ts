@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-
 import { ios as permissionTexts } from './locales/en.json';
 import { version } from './package.json';
 

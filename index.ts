@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-
 import { App } from './App';
 import { createDeviceServices } from './src/services/device/appServices';
 import { installErrorRedaction } from './src/utils/errorRedaction';

@@ -1,6 +1,5 @@
 import { use, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
 import { App } from '../App';
 import type { DevEnvironment } from './devEnvironment';
 import type { Sample } from './devOptions';

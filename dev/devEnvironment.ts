@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-
 import type { AppServices } from '../src/services/appServices';
 import { createFakeBilling } from '../test/fakes/billing';
 import { injectDeviceFaults } from './deviceFaults';

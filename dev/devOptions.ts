@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { ENTITLEMENT_SCENARIOS, STORE_BEHAVIORS } from '../test/fakes/billing';
 import { FAKE_BACKEND_FAULTS } from './fakeBackend/createFakeBackend';
 

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
-
 import { type DevOptions, devOptionsSchema } from './devOptions';
 
 const STORAGE_KEY = 'devOptions';

@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Suspense } from 'react';
 import { Platform } from 'react-native';
-
 import { consumeUrlParameters } from './browser/launchParameters';
 import { DevApp } from './DevApp';
 import { createDevEnvironment } from './devEnvironment';

@@ -1,7 +1,6 @@
 /** Renders the pictures of the sample home: a Fluent Emoji on a pastel ground. */
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import sharp from 'sharp';
-
 import { HOME_SAMPLE } from '../dev/samples/home';
 
 const BACKGROUND_COLORS = [

@@ -1,5 +1,4 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-
 import { App } from '../App';
 import { openRepositoryContext, type RepositoryContext } from '../src/database/repositoryContext';
 import { createFakeServices, type FakeServices } from './fakes/appServices';

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { AppServices } from '../../src/services/appServices';
 import { createDeviceDocumentPicker } from '../../src/services/device/documentPicker';
 import { createDeviceNetwork } from '../../src/services/device/network';

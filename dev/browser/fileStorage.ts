@@ -1,5 +1,4 @@
 import { createStore, del, entries, set } from 'idb-keyval';
-
 import type { FileStorage } from '../../src/services/fileStorage';
 
 const MISSING_FILE_URI = 'data:,';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Chip } from '../../src/components/Chip';
 import { Section } from '../../src/components/Section';
 

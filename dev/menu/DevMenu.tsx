@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
 import { ServicesProvider } from '../../src/services/ServicesProvider';

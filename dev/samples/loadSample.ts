@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-
 import { insertBoxes } from '../../src/database/boxRepository';
 import { runEditTransaction } from '../../src/database/editTransaction';
 import { addMissingQrLabels } from '../../src/database/labelRepository';

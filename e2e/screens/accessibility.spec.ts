@@ -1,6 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-
 import { expect, test } from '../support/test';
 import { listScreenStates, openScreenState } from './catalogue';
 import { createVariantSwitch } from './variants';

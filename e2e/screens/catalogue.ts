@@ -1,8 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
-
 import type { Page } from '@playwright/test';
-
 import { type AppParameters, openApp } from '../support/app';
 import type { TestCamera } from '../support/camera';
 

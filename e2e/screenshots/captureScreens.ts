@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { listScreenStates, openScreenState } from '../screens/catalogue';
 import { createVariantSwitch } from '../screens/variants';
 import { test } from '../support/test';

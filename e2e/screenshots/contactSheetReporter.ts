@@ -1,9 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-
 import type { Reporter, Suite } from '@playwright/test/reporter';
 import sharp from 'sharp';
-
 import { outputDirectory } from './settings';
 
 const COLUMN_COUNT = 4;

@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import { z } from 'zod';
-
 import { type VariantName, VARIANTS } from '../screens/variants';
 
 const ALL_VARIANT_NAMES = Object.keys(VARIANTS) as VariantName[];

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-
 import type { DevOptions, Sample } from '../../dev/devOptions';
 
 export type AppParameters = Partial<DevOptions> & { sample?: Sample };

@@ -1,5 +1,4 @@
 import { writeFile } from 'node:fs/promises';
-
 import sharp from 'sharp';
 
 const FRAME_SIZE = { width: 720, height: 1280 };

@@ -1,9 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import { test as base, expect, type Page } from '@playwright/test';
-
 import { type ServerProcess, startServerProcess } from '../../test/support/serverProcess';
 import { createTestCamera, type TestCamera } from './camera';
 import { findChromiumPath } from './chromium';

@@ -4,7 +4,6 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-
 import { PROJECT_ROOT, runExpoTool } from './runExpoTool';
 
 const PLATFORMS = ['ios', 'android'];

@@ -4,7 +4,6 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-
 import { MEDIA_DIRECTORY_NAME } from '../../src/config/app';
 import { PROJECT_ROOT, runExpoTool } from './runExpoTool';
 

@@ -1,5 +1,4 @@
 import { createContext, type ReactNode, use } from 'react';
-
 import type { AppServices } from './appServices';
 
 const ServicesContext = createContext<AppServices | null>(null);

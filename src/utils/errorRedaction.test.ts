@@ -1,5 +1,4 @@
 import { inspect } from 'node:util';
-
 import { installErrorRedaction, redactError } from './errorRedaction';
 
 const USER_TEXT = 'passports';

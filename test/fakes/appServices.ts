@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { AppServices } from '../../src/services/appServices';
 import { createFakeBilling } from './billing';
 import { createFakeCamera } from './camera';

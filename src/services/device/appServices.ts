@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-
 import type { AppServices } from '../appServices';
 import { createDeviceBilling } from './billing';
 import { createDeviceCamera } from './camera';

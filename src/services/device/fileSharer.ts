@@ -1,5 +1,4 @@
 import { shareAsync } from 'expo-sharing';
-
 import type { FileSharer } from '../fileSharer';
 
 export function createDeviceFileSharer(): FileSharer {

@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-
 import { createDeviceFileStorage } from './fileStorage';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-
 import { MEDIA_DIRECTORY_NAME } from '../../config/app';
 import type { FileStorage } from '../fileStorage';
 

@@ -1,5 +1,4 @@
 import { notificationAsync } from 'expo-haptics';
-
 import { createDeviceHaptics } from './haptics';
 
 jest.mock('expo-haptics');

@@ -5,7 +5,6 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
-
 import type { HapticFeedback, Haptics } from '../haptics';
 
 const PLAYERS_BY_FEEDBACK: Record<HapticFeedback, () => Promise<void>> = {

@@ -1,5 +1,4 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-
 import { computeResizeSteps, createDeviceImageEncoder } from './imageEncoder';
 
 jest.mock('expo-image-manipulator', () => ({

@@ -1,5 +1,4 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-
 import type { ImageEncoder } from '../imageEncoder';
 
 interface Size {

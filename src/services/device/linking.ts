@@ -1,5 +1,4 @@
 import { openSettings, openURL } from 'expo-linking';
-
 import type { Linking } from '../linking';
 
 export function createDeviceLinking(): Linking {

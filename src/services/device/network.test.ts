@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-
 import { createDeviceNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({

@@ -1,5 +1,4 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-
 import type { Network } from '../network';
 
 /** An unknown state (`null`) counts as connected, so that a request is at least tried. */

@@ -1,5 +1,4 @@
 import * as ImagePicker from 'expo-image-picker';
-
 import { createDevicePhotoPicker } from './photoPicker';
 
 jest.mock('expo-image-picker');

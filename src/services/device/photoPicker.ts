@@ -1,5 +1,4 @@
 import * as ImagePicker from 'expo-image-picker';
-
 import type { PhotoPicker, PhotoPickResult } from '../photoPicker';
 
 /** Android 9 and older also ask for the storage permission when the camera opens. */

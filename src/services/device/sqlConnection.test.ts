@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import { openDeviceSqlConnection } from './sqlConnection';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

@@ -1,5 +1,4 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-
 import { DATABASE_FILE_NAME } from '../../config/app';
 import type { SqlConnection } from '../../database/sqlConnection';
 

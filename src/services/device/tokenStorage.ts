@@ -1,5 +1,4 @@
 import * as SecureStore from 'expo-secure-store';
-
 import type { SettingsStorage } from '../settingsStorage';
 import type { TokenStorage } from '../tokenStorage';
 
