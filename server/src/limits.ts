@@ -15,6 +15,8 @@ export const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_SIGN_IN_ATTEMPT_COUNT = 5;
 export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
+/** After this a device gets 403 and sends its current proof, which a refund has invalidated. */
+export const PURCHASE_VERIFICATION_LIFETIME_MS = 7 * DAY_MS;
 
 /** Includes tombstones that have not been purged. */
 export const DEFAULT_MAX_ACCOUNT_RECORD_COUNT = 250_000;

@@ -33,7 +33,7 @@ export function createRateLimiter({ database, config }: AppDependencies, limit: 
 
   return {
     /** Counts one request for `key`, and throws `RateLimitError` beyond the limit. */
-    async consume(key: string): Promise<void> {
+    async consumeRequest(key: string): Promise<void> {
       try {
         await limiter.consume(computeHmac(config.HASH_SECRET, key));
       } catch (error) {
@@ -42,7 +42,7 @@ export function createRateLimiter({ database, config }: AppDependencies, limit: 
       }
     },
 
-    async refund(key: string): Promise<void> {
+    async refundRequest(key: string): Promise<void> {
       await limiter.reward(computeHmac(config.HASH_SECRET, key));
     },
   };

@@ -3,11 +3,11 @@ import { Router } from 'express';
 
 import { createAccountHandlers } from './account/handlers.js';
 import { createAuthHandlers } from './auth/handlers.js';
+import { createAddressRateLimit } from './auth/rateLimits.js';
 import type { AppDependencies } from './dependencies.js';
 import { createEntitlementHandlers } from './entitlements/handlers.js';
 import { MAX_JSON_BODY_BYTES, MAX_MEDIA_BYTES, MAX_PUSH_BODY_BYTES } from './limits.js';
 import { createMediaHandlers } from './media/handlers.js';
-import { createAddressRateLimit } from './middleware/addressRateLimit.js';
 import { createSessionGuard, requirePro, requireSyncEpoch } from './middleware/authorization.js';
 import { createJpegParser, createJsonParser } from './middleware/bodyParsers.js';
 import { createSyncHandlers } from './sync/handlers.js';

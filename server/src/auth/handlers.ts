@@ -4,9 +4,8 @@ import { findOrCreateAccount } from '../account/queries.js';
 import { ApiError, rethrowAsUnavailable } from '../apiError.js';
 import { runTransaction } from '../database/database.js';
 import type { AppDependencies } from '../dependencies.js';
-import { DAY_MS, HOUR_MS } from '../durations.js';
-import { createRateLimiter } from '../rateLimiter.js';
 import { parseInput } from '../validation.js';
+import { createCodeRateLimiter } from './rateLimits.js';
 import { signInCodeRequestSchema, signInRequestSchema, type SignInResponse } from './schemas.js';
 import { createSession, deleteSession } from './sessions.js';
 import {
@@ -16,27 +15,21 @@ import {
   saveSignInCode,
 } from './signInCodes.js';
 
-/** With 5 attempts a code, these allow 100 guesses a day at an email's six-digit codes. */
-const EMAIL_RATE_LIMITS = [
-  { name: 'hourlyCodesByEmail', maxRequestCount: 10, windowMs: HOUR_MS },
-  { name: 'dailyCodesByEmail', maxRequestCount: 20, windowMs: DAY_MS },
-];
-
 export function createAuthHandlers(dependencies: AppDependencies) {
   const { config, database, mailer, getCurrentTime } = dependencies;
-  const emailLimiters = EMAIL_RATE_LIMITS.map((limit) => createRateLimiter(dependencies, limit));
+  const codeLimiter = createCodeRateLimiter(dependencies);
 
   return {
     requestSignInCode: async (request: Request, response: Response) => {
       const { email, language = 'en' } = parseInput(signInCodeRequestSchema, request.body);
-      for (const limiter of emailLimiters) await limiter.consume(email);
+      await codeLimiter.consumeRequest(request, email);
 
-      // A code that was not sent is never saved, so its request need not count.
       const code = generateSignInCode();
       try {
         await mailer.sendSignInCode({ email, code, language }).catch(rethrowAsUnavailable('SMTP'));
       } catch (error) {
-        for (const limiter of emailLimiters) await limiter.refund(email);
+        // An unsent code is never saved, so it allows no attempt.
+        await codeLimiter.refundRequest(request, email);
         throw error;
       }
       await saveSignInCode(

@@ -28,7 +28,7 @@ export function createEntitlementHandlers(dependencies: AppDependencies) {
           `No verifier is configured: store=${proof.store}`,
         );
       }
-      await claimLimiter.consume(userId);
+      await claimLimiter.consumeRequest(userId);
 
       const purchase = await verifier.verifyPurchase(proof);
       const { productId, expiresAt } = purchase;
@@ -37,7 +37,7 @@ export function createEntitlementHandlers(dependencies: AppDependencies) {
         `The subscription has expired: expiresAt=${expiresAt}`,
       );
       await runTransaction(database, (transaction) =>
-        saveEntitlement(transaction, userId, proof.store, purchase),
+        saveEntitlement(transaction, userId, proof.store, purchase, getCurrentTime()),
       );
       response.json({ productId, expiresAt });
     },

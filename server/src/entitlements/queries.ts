@@ -5,14 +5,14 @@ import { ApiError } from '../apiError.js';
 import type { Transaction } from '../database/database.js';
 import { entitlements } from '../database/schema.js';
 import { computeSha256 } from '../hashing.js';
+import { PURCHASE_VERIFICATION_LIFETIME_MS } from '../limits.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
 import type { Store } from './schemas.js';
 
 export function hasActiveEntitlement(userId: SQLWrapper, now: number) {
   return sql<boolean>`exists (
     select from ${entitlements}
-    where ${entitlements.userId} = ${userId}
-      and (${entitlements.expiresAt} is null or ${entitlements.expiresAt} > ${new Date(now)})
+    where ${entitlements.userId} = ${userId} and ${entitlements.expiresAt} > ${new Date(now)}
   )`;
 }
 
@@ -22,11 +22,13 @@ export async function saveEntitlement(
   userId: string,
   store: Store,
   { purchaseId, productId, expiresAt }: VerifiedPurchase,
+  now: number,
 ): Promise<void> {
   // The account can be deleted while the store verifies the proof.
   if (!(await lockUser(transaction, userId))) throw new ApiError('invalid_session');
 
-  const values = { userId, productId, expiresAt: expiresAt === null ? null : new Date(expiresAt) };
+  const verifiedUntil = Math.min(expiresAt ?? Infinity, now + PURCHASE_VERIFICATION_LIFETIME_MS);
+  const values = { userId, productId, expiresAt: new Date(verifiedUntil) };
   await transaction
     .insert(entitlements)
     .values({ store, purchaseIdHash: computeSha256(purchaseId), ...values })

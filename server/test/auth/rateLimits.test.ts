@@ -37,13 +37,35 @@ test('does not limit other emails', async ({ server }) => {
   await sendCodeRequest(server).expect(204);
 });
 
-test('limits one email to 20 codes a day', async ({ server }) => {
+test('limits one client address to 20 codes a day for one email', async ({ server }) => {
   await exhaustHourlyLimit(server);
   advanceSystemTime(HOUR_MS);
   await exhaustHourlyLimit(server);
   advanceSystemTime(HOUR_MS);
 
   expectError(await sendCodeRequest(server, EMAIL), 429, 'rate_limited');
+});
+
+test('sends a code after another client address reached its limits for the email', async ({
+  server,
+  startInstance,
+}) => {
+  const proxiedServer = await startInstance({ environment: { TRUSTED_PROXY_COUNT: '1' } });
+  for (let hourIndex = 0; hourIndex < 3; hourIndex++) {
+    advanceSystemTime(HOUR_MS);
+    for (let index = 0; index < 11; index++) await sendCodeRequest(server, EMAIL);
+  }
+
+  await sendCodeRequest(proxiedServer, EMAIL).set('X-Forwarded-For', '192.0.2.1').expect(204);
+});
+
+test('limits one email to 30 codes a day from all client addresses', async ({ startInstance }) => {
+  const server = await startInstance({ environment: { TRUSTED_PROXY_COUNT: '1' } });
+  const sendFromAddress = (index) =>
+    sendCodeRequest(server, EMAIL).set('X-Forwarded-For', `192.0.2.${index}`);
+  for (let index = 0; index < 30; index++) await sendFromAddress(index).expect(204);
+
+  expectError(await sendFromAddress(30), 429, 'rate_limited');
 });
 
 test('limits both sign-in routes by client address', async ({ startInstance }) => {

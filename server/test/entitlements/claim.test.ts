@@ -58,6 +58,33 @@ test('keeps Lifetime when a subscription claimed later expires', async ({ device
   expect(await hasPro(device)).toBe(true);
 });
 
+test.for([
+  { product: 'Lifetime', expiresAt: 'never' },
+  { product: 'a long subscription', expiresAt: Date.UTC(2100, 0, 1) },
+])(
+  'requires a current proof of $product after 7 days',
+  async ({ expiresAt }, { server, clock }) => {
+    const device = await server.signIn();
+    await device.claimEntitlement(createFakeProof({ expiresAt })).expect(200);
+
+    clock.now += 7 * DAY_MS;
+
+    expect(await hasPro(device)).toBe(false);
+  },
+);
+
+test('restarts the 7 days when the proof is verified again', async ({ server, clock }) => {
+  const device = await server.signIn();
+  const proof = createFakeProof();
+  await device.claimEntitlement(proof).expect(200);
+  clock.now += 7 * DAY_MS;
+
+  await device.claimEntitlement(proof).expect(200, { productId: proof.productId, expiresAt: null });
+
+  clock.now += 7 * DAY_MS - 1;
+  expect(await hasPro(device)).toBe(true);
+});
+
 test('moves a purchase to the account that claims it last', async ({ server }) => {
   const [firstDevice, lastDevice] = [await server.signIn(), await server.signIn()];
   const proof = createFakeProof();
