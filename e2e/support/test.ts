@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter */
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
