@@ -7,7 +7,7 @@ import {
 import { API_ERRORS, errorResponseSchema, type ApiErrorCode } from '../../src/apiError.js';
 import { OPERATIONS } from './operations.js';
 
-/** Returns one response a status, whose description lists the codes that share the status. */
+/** Returns one response for each status, with the codes of that status in its description. */
 function createErrorResponses(errorCodes: ApiErrorCode[]) {
   const responses: Record<number, ResponseConfig> = {};
   for (const code of new Set(errorCodes)) {

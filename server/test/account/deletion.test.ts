@@ -6,7 +6,7 @@ import { blockRequest } from '../support/databaseLocks.js';
 import { dumpDatabase, test } from '../support/fixtures.js';
 import { createBox, createJpeg, uploadBoxWithPhoto } from '../support/records.js';
 
-async function adoptCurrentSyncEpoch(server, device) {
+async function refreshSyncEpoch(server, device) {
   const response = await device.http.get('/account').expect(200);
   return createDevice(server.baseUrl, { token: device.token, account: response.body });
 }
@@ -17,7 +17,7 @@ describe('DELETE /cloud', () => {
 
     await device.http.delete('/cloud').expect(204);
 
-    const resetDevice = await adoptCurrentSyncEpoch(server, device);
+    const resetDevice = await refreshSyncEpoch(server, device);
     expect(await resetDevice.pull()).toMatchObject({ records: [], missingMediaIds: [] });
     await expect.poll(mediaStore.listKeys).toEqual([]);
   });
@@ -37,7 +37,7 @@ describe('DELETE /cloud', () => {
 
     await device.http.delete('/cloud').expect(204);
 
-    const resetDevice = await adoptCurrentSyncEpoch(server, device);
+    const resetDevice = await refreshSyncEpoch(server, device);
     const { photo, bytes } = await uploadBoxWithPhoto(resetDevice, createJpeg(1000));
     await resetDevice.downloadMedia(photo.id).expect(200, bytes);
   });

@@ -12,7 +12,7 @@ import {
   uploadBoxWithPhoto,
 } from '../support/records.js';
 
-describe('another user learns nothing', () => {
+describe('another user obtains no data', () => {
   test('from a pull', async ({ server, device }) => {
     await pushBoxWithPhoto(device);
     const otherDevice = await server.signInWithPro();

@@ -21,11 +21,8 @@ test('openapi.json documents exactly the routes of the router', ({ database }) =
   expect(routes.sort()).toEqual(OPERATIONS.map(({ method, path }) => `${method} ${path}`).sort());
 });
 
-test('sends security headers and no CORS header', async ({ server }) => {
-  const { headers } = await server.http
-    .get('/health')
-    .set('Origin', 'http://localhost:8081')
-    .expect(200, { status: 'ok' });
+test('sends security headers', async ({ server }) => {
+  const { headers } = await server.http.get('/health').expect(200, { status: 'ok' });
 
   expect(headers).toMatchObject({
     'cache-control': 'no-store',
@@ -33,6 +30,11 @@ test('sends security headers and no CORS header', async ({ server }) => {
     'x-content-type-options': 'nosniff',
   });
   expect(headers).not.toHaveProperty('x-powered-by');
+});
+
+test('sends no CORS header', async ({ server }) => {
+  const { headers } = await server.http.get('/health').set('Origin', 'http://localhost:8081');
+
   expect(headers).not.toHaveProperty('access-control-allow-origin');
 });
 

@@ -11,14 +11,12 @@ import { createJpeg, uploadBoxWithPhoto } from '../support/records.js';
 import { PRODUCTION_ENVIRONMENT, spawnEntryPoint } from '../support/serverProcess.js';
 import { startSmtpListener } from '../support/smtpListener.js';
 
-test('revokes sessions and changes the syncEpoch, keeping records and media', async ({
+test('the after-restore command changes the syncEpoch', async ({
   server,
   device,
   databaseUrl,
   mediaDirectory,
 }) => {
-  const { box, photo, bytes } = await uploadBoxWithPhoto(device);
-
   const { result } = spawnEntryPoint('src/restore/index.ts', {
     ...PRODUCTION_ENVIRONMENT,
     DATABASE_URL: databaseUrl,
@@ -27,9 +25,30 @@ test('revokes sessions and changes the syncEpoch, keeping records and media', as
   });
 
   expect(await result).toMatchObject({ exitCode: 0 });
-  expectError(await device.http.get('/account'), 401, 'invalid_session');
   const signedInDevice = await server.signIn(device.account.email);
   expect(signedInDevice.account.syncEpoch).not.toBe(device.account.syncEpoch);
+});
+
+test('revokes every session', async ({ device, database, mediaStore }) => {
+  await reconcileRestoredData(database, mediaStore);
+
+  expectError(await device.http.get('/account'), 401, 'invalid_session');
+});
+
+test('revokes every sign-in code', async ({ server, database, mediaStore }) => {
+  const code = await server.requestSignInCode('ada@example.com');
+
+  await reconcileRestoredData(database, mediaStore);
+
+  expectError(await server.verifySignInCode('ada@example.com', code), 401, 'invalid_code');
+});
+
+test('keeps records and media', async ({ server, device, database, mediaStore }) => {
+  const { box, photo, bytes } = await uploadBoxWithPhoto(device);
+
+  await reconcileRestoredData(database, mediaStore);
+
+  const signedInDevice = await server.signIn(device.account.email);
   expect(await signedInDevice.pullAllRecords()).toEqual([box, photo]);
   await signedInDevice.downloadMedia(photo.id).expect(200, bytes);
 });
