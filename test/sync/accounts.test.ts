@@ -141,6 +141,22 @@ describe('another account signing in', () => {
 
     expect(await readPhotoSubjects(laptop, boxId)).toEqual(['tent']);
   });
+
+  it('downloads the records that it stored before the cursor of the first account', async () => {
+    const { cloud, phone, boxId } = await createSyncedDevices();
+    const laptop = await createEnabledDevice(cloud, OTHER_EMAIL);
+    await seedBox(laptop, { name: 'Books' });
+    await runCycles(laptop);
+    cloud.advanceTime();
+    await editBox(phone, boxId, { shelf: 'Floor' });
+    await runCycles(phone);
+
+    await phone.signIn(OTHER_EMAIL);
+    await phone.engine.enableSync({ isAccountChangeConfirmed: true });
+    await runCycles(phone);
+
+    expect(await listBoxNames(phone)).toEqual(['Camping gear', 'Books']);
+  });
 });
 
 describe('deleting the cloud copy while the other device is offline', () => {

@@ -46,6 +46,7 @@ describe('exact matches', () => {
     ['stove, tent', 'Tent and stove'],
     ['Passports.', 'Passports and visas'],
     ['衣服、冬季', '冬季衣服'],
+    ['10x15', 'Frames 10×15'],
     ['1,0', '1,0 mm wire'],
     ['???', 'Unsorted ???'],
     ['\u200etent', 'Tent'],

@@ -28,6 +28,7 @@ const REPLACEMENTS: Record<string, string> = {
   '–': '-',
   '—': '-',
   '⁄': '/',
+  '×': 'x',
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
