@@ -32,6 +32,19 @@ describe('a box deleted on one device', () => {
     expect(cloud.getAccount().cloudCopy.mediaBytes.size).toBe(0);
   });
 
+  it('is removed without a push when the last page of the pull is empty', async () => {
+    const { phone, tablet, boxId } = await createDevicesWithImages();
+    await deleteBoxes(phone, [boxId]);
+    tablet.transport.interceptOnce(PULL, async (forwardRequest) => {
+      const page = await (await forwardRequest()).json();
+      return Response.json({ ...page, hasMore: true });
+    });
+
+    await runCycles(phone, tablet);
+
+    expect(tablet.transport.routes).not.toContain(PUSH);
+  });
+
   it('stays deleted after an earlier edit on the other', async () => {
     const { cloud, phone, tablet, boxId } = await createDevicesWithImages();
     await addPhoto(tablet, boxId, 'stove');

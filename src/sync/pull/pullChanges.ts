@@ -29,7 +29,7 @@ async function fetchNextPage(context: CycleContext): Promise<PullResponse> {
 }
 
 /** Returns false when the pull must continue from cursor 0. */
-async function finishPull(transaction: SyncTransaction, lastPage: PullResponse) {
+async function finishPull(transaction: SyncTransaction, pulledRecordCount: number) {
   const { executor } = transaction;
   const { fullPullStatus } = await selectStoredState(executor);
   if (fullPullStatus === 'required') {
@@ -40,7 +40,7 @@ async function finishPull(transaction: SyncTransaction, lastPage: PullResponse) 
     await resolveUnseenRecords(transaction);
     await upsertStoredState(executor, { fullPullStatus: null });
   }
-  if (fullPullStatus === 'running' || lastPage.records.length > 0) {
+  if (fullPullStatus === 'running' || pulledRecordCount > 0) {
     await deleteOrphanedDependents(transaction);
   }
   return true;
@@ -58,6 +58,8 @@ export async function pullChanges(context: CycleContext): Promise<PullResponse> 
     const receivedAt = context.getCurrentTime();
     // A call outlasts its timeout when the app is suspended, and `serverTime` is then outdated.
     const isServerTimeCurrent = receivedAt - requestedAt <= BATCH_TIMEOUT_MS;
+    completedCount += page.records.length;
+
     const isComplete = await runSyncTransaction(context, async (transaction) => {
       await mergeServerRecords(transaction, page.records);
       await upsertStoredState(transaction.executor, {
@@ -66,11 +68,9 @@ export async function pullChanges(context: CycleContext): Promise<PullResponse> 
         lastPullAt: receivedAt,
         ...(isServerTimeCurrent && { serverOffsetMs: page.serverTime - receivedAt }),
       });
-      return !page.hasMore && finishPull(transaction, page);
+      return !page.hasMore && finishPull(transaction, completedCount);
     });
     if (isComplete) return page;
-
-    completedCount += page.records.length;
     context.onProgress?.({ phase: 'pull', completedCount, totalCount: null });
   }
 }
