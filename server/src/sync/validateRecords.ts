@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { MAX_CLOCK_SKEW_MS } from '../limits.js';
 import { formatValidationError } from '../validation.js';
 import { getRecordKey } from './records.js';
@@ -6,6 +8,8 @@ import type { PushResult, RejectionCode } from './schemas.js';
 
 type Rejection = Extract<PushResult, { status: 'rejected' }>;
 export type ValidationResult = { status: 'valid'; record: SyncRecord } | Rejection;
+
+const compiledRecordSchema = z.compile(syncRecordSchema);
 
 export function createRejection(code: RejectionCode, message: string): Rejection {
   return { status: 'rejected', code, message };
@@ -16,7 +20,7 @@ export function validateRecords(inputs: unknown[], now: number): ValidationResul
   const seenKeys = new Set<string>();
 
   return inputs.map((input) => {
-    const { data: record, error } = syncRecordSchema.safeParse(input);
+    const { data: record, error } = compiledRecordSchema.safeParse(input);
     if (error) return createRejection('invalid_record', formatValidationError(error));
 
     const key = getRecordKey(record);

@@ -47,6 +47,14 @@ test('counts lengths in code points', async ({ device }) => {
   expect(await device.push(createBox({ name: '📦'.repeat(60) }))).toEqual([ACCEPTED]);
 });
 
+test('stores no property that the schema does not declare', async ({ device }) => {
+  const box = createBox();
+
+  await device.push({ ...box, fields: { ...box.fields, undeclared: '\0' } });
+
+  expect(await device.pullAllRecords()).toEqual([box]);
+});
+
 test('rejects the second record with the same type and id', async ({ device }) => {
   const box = createBox();
 
