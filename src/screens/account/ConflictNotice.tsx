@@ -13,7 +13,7 @@ interface Props {
   boxId: string;
 }
 
-/** Renders nothing unless sync has replaced a text of the box. */
+/** Renders nothing unless sync has replaced an edit of the box. */
 export function ConflictNotice({ boxId }: Props) {
   const { data: conflicts = [] } = useBoxConflictsQuery(boxId);
   return conflicts.length > 0 && <ConflictReview conflicts={conflicts} />;
