@@ -83,9 +83,9 @@ export function ImportForm({ csvDocument, preview, onChooseFile, onImported }: P
         counts={{ new: newRows.length, existing: existingRows.length, invalid: invalidRows.length }}
       />
       {newRows.length === 0 && <Notice tone="highlight" message={t('csv.preview.nothingNew')} />}
-      <InvalidRowList invalidRows={invalidRows} />
       <PreviewNotices parsedBoxes={csvDocument} duplicateNameCount={duplicateNameCount} />
       <DefaultDestinationFields form={form} missingFields={missingFields} containers={containers} />
+      <InvalidRowList invalidRows={invalidRows} />
       <DestinationList preview={preview} control={form.control} />
       <BoxRowList title={t('csv.preview.newRows')} rows={newRows} />
       <BoxRowList title={t('csv.preview.existingRows')} rows={existingRows} />

@@ -26,7 +26,7 @@ export function useCsvExport() {
   const { requirePro } = useProGate();
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  const { mutate, isPending, isError } = useMutation({
+  const { mutateAsync, isPending, isError } = useMutation({
     async mutationFn(space: Space | null) {
       const boxes = await listBoxSummaries(context, { spaceId: space?.id });
       const bytes = await serializeBoxes(boxes, setProgress);
@@ -39,9 +39,9 @@ export function useCsvExport() {
     onSettled: () => setProgress(null),
   });
 
-  /** Shares the boxes of `space`, or of all Spaces for null. */
+  /** Shares the boxes of `space`, or of all Spaces for null. A failure sets `isError`. */
   async function exportBoxes(space: Space | null) {
-    if (await requirePro('exportCsv')) mutate(space);
+    if (await requirePro('exportCsv')) await mutateAsync(space).catch(() => undefined);
   }
 
   return { exportBoxes, isPending, isError, progress };

@@ -32,7 +32,7 @@ describe('preview', () => {
       seedCables,
     );
 
-    expect(await screen.findByLabelText('New: 1, Already here: 1, Problems: 1')).toBeVisible();
+    expect(await screen.findByLabelText('New: 1, Already here: 1, Left out: 1')).toBeVisible();
     for (const text of ['Row 4', 'The name is missing.', 'Skis', 'Shed']) {
       expect(screen.getByText(text)).toBeVisible();
     }
