@@ -5,9 +5,10 @@ import { useConfirmation } from '../components/ConfirmationProvider';
 
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedChanges`.
- * Returns a function to call after a save, which lets the next removal through.
+ * Ignores a removal while `isWriting`, because the navigation that follows the write would act on
+ * another screen. Returns a function to call after the write, which allows the next removal.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, isWriting = false): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -24,8 +25,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
     });
   }
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isRemovalAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedChanges || isWriting, async ({ data }) => {
+    const isAllowed = isRemovalAllowedRef.current || (!isWriting && (await confirmDiscard()));
+    if (isAllowed) navigation.dispatch(data.action);
   });
 
   return function allowRemoval() {

@@ -41,6 +41,17 @@ describe('a new box', () => {
     ]);
   });
 
+  test('opens the Location picker when Save finds only the Location missing', async () => {
+    await renderApp({ seed: (context) => seedSpace(context) });
+    await pressButtons('Add Box');
+    await fillField('Name', 'Kitchen 3');
+    await fillField('Shelf', 'Top shelf');
+
+    await pressButtons('Save');
+
+    expect(await screen.findByRole('heading', { name: 'New Location' })).toBeOnTheScreen();
+  });
+
   test('creates the first Location without leaving the editor', async () => {
     await renderApp({ seed: (context) => seedSpace(context) });
 

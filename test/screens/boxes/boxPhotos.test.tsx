@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { listBoxSummaries } from '../../../src/database/boxQueries';
 import { seedBox } from '../../factories';
 import { addFakeImage, addUnreadableImage } from '../../fakes/imageEncoder';
@@ -15,6 +15,15 @@ async function editBoxWithPhotos(photoCount) {
   });
   await pressButtons(/^Camping gear/, 'Edit');
   return app;
+}
+
+/** Delays `service[methodName]` until the returned function is called. */
+function suspendMethod(service, methodName) {
+  const method = service[methodName];
+  let resolveResumption;
+  const resumption = new Promise((resolve) => (resolveResumption = resolve));
+  service[methodName] = (...parameters) => resumption.then(() => method(...parameters));
+  return () => act(async () => resolveResumption());
 }
 
 test('disables adding a sixth photo with "Up to 5 photos"', async () => {
@@ -58,6 +67,38 @@ test('leaves no file behind after a discarded edit', async () => {
 
   await waitFor(() => expect(services.fileStorage.listTemporaryUris()).toEqual([]));
   expect(await services.fileStorage.listFiles()).toEqual([]);
+});
+
+test('disables Save until the picked photos have loaded', async () => {
+  const { services } = await openNewBox();
+  const resumePick = suspendMethod(services.photoPicker, 'pickFromLibrary');
+
+  await pressButtons('Library');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  await resumePick();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test('deletes a photo that loads after the edit was discarded', async () => {
+  const { services } = await openNewBox();
+  const resumePick = suspendMethod(services.photoPicker, 'pickFromLibrary');
+  await pressButtons('Library', 'Close', 'Discard');
+
+  await resumePick();
+
+  expect(services.fileStorage.listTemporaryUris()).toEqual([]);
+});
+
+test('ignores Close while the photos are being saved', async () => {
+  const { services } = await openNewBox();
+  const resumeEncoding = suspendMethod(services.imageEncoder, 'encodeJpeg');
+
+  await pressButtons('Camera', 'Save', 'Close');
+  await resumeEncoding();
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
 });
 
 test('keeps the input and saves nothing when a photo is unreadable', async () => {
@@ -122,4 +163,16 @@ test('restores the draft and the new photo after the system destroyed the app', 
 
   expect(await screen.findByDisplayValue('Kitchen 3')).toBeOnTheScreen();
   expect(screen.getByText('1 / 5')).toBeOnTheScreen();
+});
+
+test('keeps the earlier photos of a draft when the system destroys the activity', async () => {
+  const { services } = await openNewBox();
+  services.photoPicker.takePhoto = () => new Promise(() => {});
+  await pressButtons('Library', 'Camera');
+  screen.unmount();
+
+  await launchApp({ services });
+  await pressButtons('Save');
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
 });

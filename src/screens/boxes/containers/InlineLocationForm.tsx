@@ -7,8 +7,8 @@ import { FormTextField } from '../../../components/FormTextField';
 import { MAX_NAME_LENGTH } from '../../../config/limits';
 import { locationInputSchema, type LocationInput } from '../../../database/inputSchemas';
 import { useCreateLocation } from '../../../hooks/useLocations';
-import { spacing } from '../../../theme/metrics';
 import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import { spacing } from '../../../theme/metrics';
 import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { LocationNameSuggestions } from './LocationNameSuggestions';
 
@@ -17,7 +17,7 @@ interface Props {
   onCreated: (locationId: string) => void;
 }
 
-/** Creates a Location from inside a sheet, without leaving the task at hand. */
+/** Creates a Location from inside a sheet, without navigating to Location Editor. */
 export function InlineLocationForm({ spaceId, onCreated }: Props) {
   const { t } = useTranslation();
   const createLocation = useCreateLocation();

@@ -18,8 +18,8 @@ import {
   useUpdateLocation,
 } from '../../../hooks/useLocations';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import type { Location } from '../../../types/records';
 import { useWriteRunner } from '../../../hooks/useWriteRunner';
+import type { Location } from '../../../types/records';
 import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { LocationNameSuggestions } from './LocationNameSuggestions';
 
@@ -43,7 +43,10 @@ export function LocationEditorForm({ spaceId, location }: Props) {
     values: { name: location?.name ?? '', note: location?.note ?? '' },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const allowRemoval = useUnsavedChangesGuard(Object.keys(formState.dirtyFields).length > 0);
+  const allowRemoval = useUnsavedChangesGuard(
+    Object.keys(formState.dirtyFields).length > 0,
+    formState.isSubmitting || deleteLocation.isPending,
+  );
 
   function closeEditor() {
     allowRemoval();

@@ -15,9 +15,9 @@ import { spaceInputSchema, type SpaceInput } from '../../../database/inputSchema
 import { useUpdatePreferences } from '../../../hooks/PreferencesProvider';
 import { useCreateSpace, useDeleteSpace, useUpdateSpace } from '../../../hooks/useSpaces';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
 import { useProGate } from '../../../pro/useProGate';
 import type { Space } from '../../../types/records';
-import { useWriteRunner } from '../../../hooks/useWriteRunner';
 import { WriteErrorNotice } from '../../WriteErrorNotice';
 
 const SUGGESTION_KEYS = ['home', 'storageUnit', 'office'] as const;
@@ -41,7 +41,10 @@ export function SpaceEditorForm({ space }: Props) {
     resolver: zodResolver(spaceInputSchema),
     defaultValues: { name: space?.name ?? '' },
   });
-  const allowRemoval = useUnsavedChangesGuard(formState.isDirty);
+  const allowRemoval = useUnsavedChangesGuard(
+    formState.isDirty,
+    formState.isSubmitting || deleteSpace.isPending,
+  );
 
   function closeEditor() {
     allowRemoval();

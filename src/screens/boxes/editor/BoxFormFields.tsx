@@ -12,16 +12,16 @@ import { UnreadableImageError } from '../../../photos/errors';
 import { ShelfSuggestions } from '../ShelfSuggestions';
 import { LocationField } from './LocationField';
 import { PhotosField } from './PhotosField';
+import type { PhotoPicking } from './usePhotoPicking';
 
 interface Props {
   form: UseFormReturn<BoxInput>;
+  photoPicking: PhotoPicking;
   spaceId: string;
-  /** Undefined for a new box. */
-  boxId?: string;
   writeError: unknown;
 }
 
-export function BoxFormFields({ form, spaceId, boxId, writeError }: Props) {
+export function BoxFormFields({ form, photoPicking, spaceId, writeError }: Props) {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const locationId = useWatch({ control, name: 'locationId' });
@@ -29,8 +29,7 @@ export function BoxFormFields({ form, spaceId, boxId, writeError }: Props) {
   return (
     <>
       <PhotosField
-        form={form}
-        target={boxId ? { boxId } : { spaceId }}
+        photoPicking={photoPicking}
         unreadableUri={
           writeError instanceof UnreadableImageError ? writeError.sourceUri : undefined
         }

@@ -9,13 +9,13 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { toBoxInput } from '../../../database/boxRepository';
 import type { BoxInput } from '../../../database/inputSchemas';
 import { useBoxQuery, useCreateBox, useUpdateBox } from '../../../hooks/useBoxes';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useProGate } from '../../../pro/useProGate';
 import type { Box } from '../../../types/records';
+import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { RecordFallbackScreen } from '../RecordFallbackScreen';
 import { useRetainedRecord } from '../useRetainedRecord';
-import { useWriteRunner } from '../../../hooks/useWriteRunner';
-import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { BoxFormFields } from './BoxFormFields';
 import { useBoxForm } from './useBoxForm';
 
@@ -44,7 +44,11 @@ function EditBoxForm({ box, isDeleted, draft }: Props) {
   const updateBox = useUpdateBox();
   const { runWrite, writeError } = useWriteRunner();
   const [original] = useState(() => toBoxInput(box));
-  const { form, allowRemoval } = useBoxForm(original, draft);
+  const { form, photoPicking, isPickPending, allowRemoval } = useBoxForm(
+    { boxId: box.id },
+    original,
+    draft,
+  );
 
   async function saveChanges(edited: BoxInput) {
     await updateBox.mutateAsync({ boxId: box.id, original, edited });
@@ -70,12 +74,18 @@ function EditBoxForm({ box, isDeleted, draft }: Props) {
             <Button
               label={t('common.save')}
               isLoading={form.formState.isSubmitting}
+              isDisabled={isPickPending}
               onPress={() => runWrite(form.handleSubmit(isDeleted ? saveAsNewBox : saveChanges))}
             />
           </>
         }
       >
-        <BoxFormFields form={form} spaceId={box.spaceId} boxId={box.id} writeError={writeError} />
+        <BoxFormFields
+          form={form}
+          photoPicking={photoPicking}
+          spaceId={box.spaceId}
+          writeError={writeError}
+        />
       </ScreenBody>
     </Screen>
   );

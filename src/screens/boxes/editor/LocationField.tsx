@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../../components/PickerField';
@@ -22,13 +22,17 @@ export function LocationField({ control, spaceId }: Props) {
   const errorMessage = useValidationMessage(fieldState.error);
   const { data: spaces = [] } = useSpacesQuery();
   const { data: locations } = useLocationsQuery();
-  const [openSheet, setOpenSheet] = useState<'select' | 'create' | null>(null);
+  const [sheetMode, setSheetMode] = useState<'select' | 'create' | null>(null);
 
   const ownSpaces = spaces.filter(({ id }) => id === spaceId);
   const otherSpaces = spaces.filter(({ id }) => id !== spaceId);
   const needsFirstLocation =
     ownSpaces.length > 0 && locations?.every((location) => location.spaceId !== spaceId);
-  const closeSheet = () => setOpenSheet(null);
+  const openSheet = () => setSheetMode(needsFirstLocation ? 'create' : 'select');
+  const closeSheet = () => setSheetMode(null);
+
+  // Saving focuses the first invalid field. This one's error may be scrolled out of view.
+  useImperativeHandle(field.ref, () => ({ focus: openSheet }));
 
   function selectLocation(locationId: string) {
     field.onChange(locationId);
@@ -42,9 +46,9 @@ export function LocationField({ control, spaceId }: Props) {
         value={locations?.find(({ id }) => id === field.value)?.name}
         placeholder={t('boxes.location.choose')}
         errorMessage={errorMessage}
-        onPress={() => setOpenSheet(needsFirstLocation ? 'create' : 'select')}
+        onPress={openSheet}
       />
-      {openSheet === 'select' && (
+      {sheetMode === 'select' && (
         <Sheet title={t('boxes.location.choose')} onClose={closeSheet}>
           <LocationOptions
             spaces={[...ownSpaces, ...otherSpaces]}
@@ -53,7 +57,7 @@ export function LocationField({ control, spaceId }: Props) {
           />
         </Sheet>
       )}
-      {openSheet === 'create' && (
+      {sheetMode === 'create' && (
         <Sheet title={t('boxes.location.new')} onClose={closeSheet}>
           <InlineLocationForm spaceId={spaceId} onCreated={selectLocation} />
         </Sheet>

@@ -8,10 +8,10 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useToast } from '../../../components/ToastProvider';
 import type { BoxInput } from '../../../database/inputSchemas';
 import { useCreateBox } from '../../../hooks/useBoxes';
+import { useWriteRunner } from '../../../hooks/useWriteRunner';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useProGate } from '../../../pro/useProGate';
 import { useServices } from '../../../services/ServicesProvider';
-import { useWriteRunner } from '../../../hooks/useWriteRunner';
 import { WriteErrorNotice } from '../../WriteErrorNotice';
 import { BoxFormFields } from './BoxFormFields';
 import { suggestNextName } from './suggestNextName';
@@ -35,7 +35,11 @@ export function NewBoxScreen({ route, navigation }: StackScreenProps<'NewBox'>) 
   const { requireBoxCapacity } = useProGate();
   const createBox = useCreateBox();
   const { runWrite, writeError } = useWriteRunner();
-  const { form, allowRemoval } = useBoxForm({ ...EMPTY_BOX, locationId }, draft);
+  const { form, photoPicking, isPickPending, allowRemoval } = useBoxForm(
+    { spaceId },
+    { ...EMPTY_BOX, locationId },
+    draft,
+  );
   const { isDirty, isSubmitting } = form.formState;
   const lastSaveTimeRef = useRef(-Infinity);
 
@@ -76,13 +80,14 @@ export function NewBoxScreen({ route, navigation }: StackScreenProps<'NewBox'>) 
               <Button
                 variant="outline"
                 label={t('boxes.editor.saveAndAdd')}
-                isDisabled={isSubmitting}
+                isDisabled={isSubmitting || isPickPending}
                 style={styles.continueButton}
                 onPress={() => runWrite(form.handleSubmit(saveAndContinue))}
               />
               <Button
                 label={t('common.save')}
                 isLoading={isSubmitting}
+                isDisabled={isPickPending}
                 style={styles.saveButton}
                 onPress={() => runWrite(form.handleSubmit(saveAndOpen))}
               />
@@ -90,7 +95,12 @@ export function NewBoxScreen({ route, navigation }: StackScreenProps<'NewBox'>) 
           </>
         }
       >
-        <BoxFormFields form={form} spaceId={spaceId} writeError={writeError} />
+        <BoxFormFields
+          form={form}
+          photoPicking={photoPicking}
+          spaceId={spaceId}
+          writeError={writeError}
+        />
       </ScreenBody>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -6,13 +5,11 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { MAX_PHOTO_COUNT } from '../../../config/limits';
-import type { BoxInput } from '../../../database/inputSchemas';
 import { useServices } from '../../../services/ServicesProvider';
 import { spacing } from '../../../theme/metrics';
 import { AddPhotoTile } from './AddPhotoTile';
-import type { DraftTarget } from './draftStorage';
 import { PhotoTile } from './PhotoTile';
-import { usePhotoPicking } from './usePhotoPicking';
+import type { PhotoPicking } from './usePhotoPicking';
 
 const MIN_COLUMN_COUNT = 4;
 const MAX_TILE_SIZE = 104;
@@ -24,18 +21,15 @@ function computeTileSize(windowWidth: number, photoCount: number): number {
 }
 
 interface Props {
-  form: UseFormReturn<BoxInput>;
-  target: DraftTarget;
+  photoPicking: PhotoPicking;
   unreadableUri: string | undefined;
 }
 
-export function PhotosField({ form, target, unreadableUri }: Props) {
+export function PhotosField({ photoPicking, unreadableUri }: Props) {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const { photos, setPhotos, addPhotos, problem, isLibraryDenied, isFull } = usePhotoPicking(
-    form,
-    target,
-  );
+  const { photos, setPhotos, addPhotos, pendingSource, problem, isLibraryDenied, isFull } =
+    photoPicking;
   const tileSize = computeTileSize(useWindowDimensions().width, photos.length);
 
   return (
@@ -56,6 +50,7 @@ export function PhotosField({ form, target, unreadableUri }: Props) {
             icon="camera-outline"
             label={t('boxes.photos.camera')}
             isDisabled={isFull}
+            isLoading={pendingSource === 'camera'}
             onPress={() => addPhotos('camera')}
           />
           {!isLibraryDenied && (
@@ -63,6 +58,7 @@ export function PhotosField({ form, target, unreadableUri }: Props) {
               icon="images-outline"
               label={t('boxes.photos.library')}
               isDisabled={isFull}
+              isLoading={pendingSource === 'library'}
               onPress={() => addPhotos('library')}
             />
           )}
