@@ -43,7 +43,11 @@ export function ConfirmationDialog({ confirmation, onResult }: Props) {
         contentContainerStyle={styles.scrollContent}
         bounces={false}
       >
-        <View style={styles.dialog}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={() => onResult(false)}
+          style={styles.dialog}
+        >
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={52} />
           <AppText role="heading" variant="title" align="center" style={styles.fullWidth}>
             {title}

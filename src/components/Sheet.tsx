@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { SheetBackground, SheetHandle } from './SheetSurface';
 
 interface Props {
@@ -31,11 +32,18 @@ export function Sheet({ title, onClose, children }: Props) {
   const bottomInset = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
 
+  useSheetRegistration();
   useBackButton(onClose);
   useAnnouncement(title);
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      // The library never removes a modal that unmounts before its opening animation starts.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   // The library also reports the closing animation that follows an unmount.
@@ -51,6 +59,7 @@ export function Sheet({ title, onClose, children }: Props) {
       accessibilityLabel={null}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
@@ -62,6 +71,8 @@ export function Sheet({ title, onClose, children }: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view receives no escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: bottomInset }]}
         >
@@ -84,6 +95,15 @@ export function Sheet({ title, onClose, children }: Props) {
   );
 }
 
+/** VoiceOver ignores the siblings of a modal view, and the screens are siblings of this one. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   return (
@@ -101,6 +121,7 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   content: { paddingHorizontal: spacing.screen },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -10, marginBottom: 6 },
   title: { flex: 1 },

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { ConfirmationProvider } from '../components/ConfirmationProvider';
+import { SheetProvider } from '../components/SheetProvider';
 import { ToastProvider } from '../components/ToastProvider';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import type { Theme } from '../theme/theme';
@@ -15,9 +15,9 @@ export function NavigationRoot() {
     <NavigationContainer theme={navigationTheme}>
       <ToastProvider>
         <ConfirmationProvider>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <StackNavigator />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </ConfirmationProvider>
       </ToastProvider>
     </NavigationContainer>
