@@ -91,6 +91,15 @@ describe('appearance', () => {
     });
   });
 
+  it('applies the selected theme to the system’s views', async () => {
+    const { services } = await renderSettings();
+    const setColorScheme = jest.spyOn(services.systemAppearance, 'setColorScheme');
+
+    await pressControl('radio', 'Dark');
+
+    expect(setColorScheme).toHaveBeenCalledWith('dark');
+  });
+
   it('applies the selected language', async () => {
     await renderSettings();
 
