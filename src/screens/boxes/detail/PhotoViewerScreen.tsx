@@ -21,6 +21,7 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
   const windowSize = useWindowDimensions();
   const boxQuery = useBoxQuery(route.params.boxId);
   const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
 
   if (!boxQuery.data) return <RecordFallbackScreen recordType="box" query={boxQuery} />;
   const { photos } = boxQuery.data;
@@ -51,7 +52,10 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
           keyExtractor={(photo) => photo.id}
           renderItem={renderPhoto}
           onIndexChange={setPhotoIndex}
-          onSwipe={(direction) => direction === 'down' && navigation.goBack()}
+          onZoomBegin={() => setIsZoomed(true)}
+          onZoomEnd={() => setIsZoomed(false)}
+          // A fast pan to the edge of a zoomed photo is reported as a swipe too.
+          onSwipe={(direction) => direction === 'down' && !isZoomed && navigation.goBack()}
         />
         <View style={[styles.header, { top: insets.top }]}>
           <ScreenHeader
