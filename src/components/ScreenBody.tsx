@@ -27,6 +27,7 @@ export function ScreenBody({ children, footer, contentStyle }: Props) {
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={[

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface Props {
@@ -6,19 +6,24 @@ interface Props {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Toggle({ label, isOn, onChange, isDisabled }: Props) {
+export function Toggle({ label, isOn, onChange }: Props) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
-      disabled={isDisabled}
       thumbColor={colors.onPrimary}
       trackColor={{ true: colors.accent, false: colors.textMuted }}
+      style={styles.toggle}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is `flex-start`, which overrides the alignment of the row.
+  toggle: { alignSelf: 'center' },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type AccessibilityProps } from 'react-native';
 import { EdgeFade } from '../components/EdgeFade';
 import { FrostedPill } from '../components/FrostedPill';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -15,10 +15,14 @@ interface Props {
 /** The frame of the tab bar, and of a toolbar that replaces it. */
 export function FloatingBar({ role, hasFade = true, children }: Props) {
   const bottom = useBottomInset();
+  // iOS maps `tablist` to no trait, and `role` overrides `accessibilityRole`.
+  const roleProps: AccessibilityProps =
+    Platform.OS === 'ios' && role === 'tablist' ? { accessibilityRole: 'tabbar' } : { role };
+
   return (
     <>
       {hasFade && <EdgeFade edge="bottom" height={bottom + TAB_BAR_HEIGHT / 2} />}
-      <FrostedPill role={role} style={[styles.bar, { bottom }]}>
+      <FrostedPill {...roleProps} style={[styles.bar, { bottom }]}>
         {children}
       </FrostedPill>
     </>

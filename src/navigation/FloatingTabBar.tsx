@@ -78,6 +78,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -97,5 +98,7 @@ function createStyles({ tints }: Theme) {
       ...tints.accent,
     },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+    // If pixel rounding leaves less than a fixed lineHeight, iOS shrinks fitted text to 4 pt.
+    label: { lineHeight: undefined },
   });
 }

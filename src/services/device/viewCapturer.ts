@@ -4,9 +4,10 @@ import type { ViewCapturer } from '../viewCapturer';
 export function createDeviceViewCapturer(): ViewCapturer {
   return {
     async capturePng(view) {
-      const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
+      // iOS's default method needs the view in a window, which it is not while the Paywall closes.
+      const pathOrUri = await captureRef(view, { format: 'png', useRenderInContext: true });
       // iOS returns a path, Android a URI.
-      return location.startsWith('/') ? `file://${location}` : location;
+      return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
     },
   };
 }
