@@ -9,8 +9,6 @@ export function useIsLibraryDenied(): boolean {
     queryKey: ['permissions', 'library'],
     queryFn: () => photoPicker.isLibraryDenied(),
     enabled: useIsAppActive(),
-    networkMode: 'always',
-    staleTime: 0,
   });
   return isDenied;
 }

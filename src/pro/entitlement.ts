@@ -17,7 +17,7 @@ function isPast(time: number | null, currentTime: number): boolean {
   return time !== null && time <= currentTime;
 }
 
-/** Returns what a cached entitlement is worth at `currentTime` without an answer from the store. */
+/** Returns `cached` with its plan and trial ended if they have expired by `currentTime`. */
 export function applyExpiry(cached: Entitlement, currentTime: number): Entitlement {
   return {
     ...cached,

@@ -19,14 +19,14 @@ export function useProGate(): ProGate {
   const store = useEntitlementStore();
   const getRecordLimits = useGetRecordLimits();
   const { refetch: refetchRecordCounts } = useRecordCountsQuery();
-  const isPaywallOpen = useRef(false);
+  const isPaywallOpenRef = useRef(false);
 
   async function requirePro(trigger: PaywallTrigger) {
     // The second call of a double tap must not repeat the action after a purchase.
-    if (isPaywallOpen.current) return false;
+    if (isPaywallOpenRef.current) return false;
     if (store.getState().entitlement.active) return true;
 
-    isPaywallOpen.current = true;
+    isPaywallOpenRef.current = true;
     await new Promise<void>((resolve) => {
       const removeListener = navigation.addListener('focus', () => {
         removeListener();
@@ -34,7 +34,7 @@ export function useProGate(): ProGate {
       });
       navigation.navigate('Paywall', { trigger });
     });
-    isPaywallOpen.current = false;
+    isPaywallOpenRef.current = false;
     return store.getState().entitlement.active;
   }
 

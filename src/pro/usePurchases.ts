@@ -22,8 +22,6 @@ export function useProductsQuery() {
   return useQuery({
     queryKey: ['products'],
     queryFn: () => billing.getProducts(),
-    networkMode: 'always',
-    retry: false,
     gcTime: 0,
   });
 }
