@@ -3,10 +3,18 @@ import { useEffect, useRef } from 'react';
 import type { Camera, CameraPreviewProps } from '../../src/services/camera';
 import { createDeviceCamera } from '../../src/services/device/camera';
 
-/** On web, expo-camera reports that it is ready before its video has a frame to capture. */
-async function waitForVideoFrame() {
+/**
+ * On web, expo-camera reports that it is ready before its video has a frame, and the first frame
+ * that Chromium presents is black.
+ */
+async function waitForSecondVideoFrame() {
   const video = document.querySelector('video');
-  if (video) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  let frameCount = 0;
+  while (video && frameCount < 2) {
+    frameCount = await new Promise<number>((resolve) =>
+      video.requestVideoFrameCallback((_time, metadata) => resolve(metadata.presentedFrames)),
+    );
+  }
 }
 
 /** Also prepares the decoder that `createDeviceQrCodeReader` uses in a browser. */
@@ -20,7 +28,7 @@ export function createBrowserCamera(): Camera {
   document.head.append(style);
 
   const camera = createDeviceCamera(async (cameraView) => {
-    await waitForVideoFrame();
+    await waitForSecondVideoFrame();
     const { uri } = await cameraView.takePictureAsync({ imageType: 'jpg', quality: 0.95 });
     return { source: uri, release() {} };
   });
