@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSyncEngine } from '../../../src/sync/syncEngine';
-import type { EntitlementScenario } from '../../fakes/billing';
 import { seedBox } from '../../factories';
+import type { EntitlementScenario } from '../../fakes/billing';
 import { renderApp } from '../../renderApp';
 import { fillField, pressButtons, pressControl } from '../../support/controls';
 import { createTestCloud, EMAIL, type TestCloud } from '../../sync/support/testCloud';
