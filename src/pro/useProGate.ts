@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useRecordCountsQuery } from '../hooks/useRecordCounts';
 import type { PaywallTrigger } from '../navigation/routes';
 import { useEntitlementStore, useGetRecordLimits } from './EntitlementProvider';
@@ -26,6 +27,8 @@ export function useProGate(): ProGate {
     if (isPaywallOpenRef.current) return false;
     if (store.getState().entitlement.active) return true;
 
+    // Android would keep the keyboard, and the plans above it, until the transition has ended.
+    Keyboard.dismiss();
     isPaywallOpenRef.current = true;
     await new Promise<void>((resolve) => {
       const removeListener = navigation.addListener('focus', () => {
