@@ -141,7 +141,7 @@ describe('Save and add another', () => {
     expect(await listBoxSummaries(context, {})).toHaveLength(1);
   });
 
-  test('closes without a question while the next box is untouched', async () => {
+  test('closes without confirmation while the next box is unedited', async () => {
     await openNewBox();
     await pressButtons('Save and add another');
     await screen.findByText('Saved Kitchen 3');

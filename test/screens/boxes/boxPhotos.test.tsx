@@ -60,7 +60,7 @@ test('shows photos from the camera and the library on Box Detail', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });
 
-test('leaves no file behind after a discarded edit', async () => {
+test('deletes the picked files after a discarded edit', async () => {
   const { services } = await openNewBox();
 
   await pressButtons('Camera', 'Close', 'Discard');
