@@ -2,9 +2,9 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 type Role = Parameters<typeof screen.findByRole>[0];
 
-/** Waits for the control with this role and accessible name, then presses it. */
+/** Waits for the enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role: Role, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {
