@@ -21,7 +21,7 @@ export interface CameraPreviewProps {
   zoom: number;
   onReady: (handle: CameraHandle) => void;
   onError: () => void;
-  /** Called repeatedly while a QR code is in view. */
+  /** Called repeatedly while a QR code is on screen. Android reports only one of several. */
   onQrCodeScanned: (payload: string) => void;
 }
 

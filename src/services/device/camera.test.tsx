@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { Dimensions } from 'react-native';
 import { createDeviceCamera } from './camera';
 
 function renderPreview() {
@@ -43,10 +44,24 @@ test('uses continuous focus and the torch, without a flash or a shutter animatio
   });
 });
 
-test('reports the payload of a scanned QR code', () => {
+function scanQrCode(x, width) {
   const { cameraView, onQrCodeScanned } = renderPreview();
+  const bounds = { origin: { x, y: 0 }, size: { width, height: width } };
+  fireEvent(cameraView, 'barcodeScanned', { type: 'qr', data: 'box:1', bounds });
+  return onQrCodeScanned;
+}
 
-  fireEvent(cameraView, 'barcodeScanned', { type: 'qr', data: 'box:1' });
+test.each([
+  ['on screen', 100, 50],
+  ['partly on screen', -40, 50],
+  ['without bounds', 0, 0],
+])('reports a QR code %s', (_, x, width) => {
+  expect(scanQrCode(x, width)).toHaveBeenCalledWith('box:1');
+});
 
-  expect(onQrCodeScanned).toHaveBeenCalledWith('box:1');
+test.each([
+  ['left', -60],
+  ['right', Dimensions.get('window').width + 10],
+])('ignores a QR code beyond the %s edge of the screen', (_, x) => {
+  expect(scanQrCode(x, 50)).not.toHaveBeenCalled();
 });

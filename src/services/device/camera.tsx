@@ -1,6 +1,11 @@
-import { Camera as ExpoCamera, CameraView, type BarcodeSettings } from 'expo-camera';
+import {
+  Camera as ExpoCamera,
+  CameraView,
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+} from 'expo-camera';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Camera, CameraPreviewProps, Picture } from '../camera';
 
 /** One of the presets that iOS accepts. The default is the sensor's full resolution. */
@@ -19,10 +24,16 @@ async function takeInMemoryPicture(cameraView: CameraView): Promise<Picture> {
 export function createDeviceCamera(takePicture = takeInMemoryPicture): Camera {
   function Preview({ isTorchOn, zoom, onReady, onError, onQrCodeScanned }: CameraPreviewProps) {
     const cameraViewRef = useRef<CameraView>(null);
+    const screenWidth = useWindowDimensions().width;
 
     function handleCameraReady() {
       const cameraView = cameraViewRef.current;
       if (cameraView) onReady({ takePicture: () => takePicture(cameraView) });
+    }
+
+    // The scanner reads the whole sensor, of which the preview shows only the middle.
+    function handleBarcodeScanned({ data, bounds: { origin, size } }: BarcodeScanningResult) {
+      if (origin.x + size.width >= 0 && origin.x <= screenWidth) onQrCodeScanned(data);
     }
 
     return (
@@ -39,7 +50,7 @@ export function createDeviceCamera(takePicture = takeInMemoryPicture): Camera {
         zoom={zoom}
         barcodeScannerSettings={BARCODE_SETTINGS}
         // Always attached: adding or removing the listener restarts the camera on Android.
-        onBarcodeScanned={(qrCode) => onQrCodeScanned(qrCode.data)}
+        onBarcodeScanned={handleBarcodeScanned}
         onCameraReady={handleCameraReady}
         onMountError={onError}
       />

@@ -5,7 +5,8 @@ export function createDeviceQrCodeReader(): QrCodeReader {
   return {
     async readPayloads(imageUri) {
       const qrCodes = await scanFromURLAsync(imageUri, ['qr']);
-      return qrCodes.map((qrCode) => qrCode.data);
+      // Despite its type, `data` is missing for a code that holds bytes instead of text.
+      return qrCodes.flatMap((qrCode) => qrCode.data ?? []);
     },
   };
 }
