@@ -15,8 +15,8 @@ export function useDraftSubmission(box: BoxSummary, draft: LabelDraft) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const allowRemoval = useUnsavedChangesGuard(draft.isDirty);
   const { mutate: saveLabel, isPending, isSuccess, error } = useSaveLabel();
+  const allowRemoval = useUnsavedChangesGuard(draft.isDirty, isPending);
 
   function confirmReplacement(replacedMethod: LabelMethod) {
     return requestConfirmation({

@@ -35,15 +35,15 @@ export function useLabelCapture(method: CaptureMethod, onCapture: (label: Captur
   }, []);
 
   async function readFrame(frame: Frame) {
-    const reading = await readLabel(services, frame);
+    const result = await readLabel(services, frame);
     if (!isMountedRef.current) {
-      if (reading.kind === 'photo') await services.fileStorage.deleteTemporaryFile(frame.imageUri);
-    } else if (reading.kind === 'refusal') {
+      if (result.kind === 'photo') await services.fileStorage.deleteTemporaryFile(frame.imageUri);
+    } else if (result.kind === 'refusal') {
       services.haptics.playFeedback('warning');
-      setFailure(reading.reason);
+      setFailure(result.reason);
     } else {
       services.haptics.playFeedback('impact');
-      onCapture(reading);
+      onCapture(result);
     }
   }
 

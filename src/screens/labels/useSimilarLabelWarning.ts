@@ -20,11 +20,11 @@ export function useSimilarLabelWarning({
   );
   const name = useBoxQuery(similarLabels[0]?.boxId).data?.name;
 
-  const likeness = similarLabels.every(({ isIdentical }) => isIdentical) ? 'identical' : 'similar';
+  const matchKind = similarLabels.every(({ isIdentical }) => isIdentical) ? 'identical' : 'similar';
   const otherCount = similarLabels.length - 1;
   const warning =
     name &&
-    t(`labels.${likeness}.${otherCount > 0 ? 'several' : 'single'}`, { name, count: otherCount });
+    t(`labels.${matchKind}.${otherCount > 0 ? 'several' : 'single'}`, { name, count: otherCount });
   useAnnouncement(warning);
   return warning;
 }

@@ -15,7 +15,7 @@ async function openOutlineCamera(iconKey) {
 }
 
 describe('outline', () => {
-  test('stores a confirmed photo and leaves no temporary file', async () => {
+  test('moves a confirmed photo from the cache into storage', async () => {
     const { waitForSavedLabel, services } = await openOutlineCamera('gift');
 
     await pressButtons('Take photo');
@@ -25,6 +25,17 @@ describe('outline', () => {
     const { fileName } = await waitForSavedLabel();
     expect(await services.fileStorage.hasFile(fileName)).toBe(true);
     expect(services.fileStorage.listTemporaryUris()).toEqual([]);
+  });
+
+  test('ignores Back while the photo is being saved', async () => {
+    const { services } = await openOutlineCamera('gift');
+    jest.spyOn(services.imageEncoder, 'encodeJpeg').mockReturnValue(new Promise(() => {}));
+    await pressButtons('Take photo', 'Use this label');
+
+    await pressButtons('Back');
+
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+    expect(screen.getByText(PREVIEW_TITLE)).toBeOnTheScreen();
   });
 
   test('deletes the first photo after a retake', async () => {
@@ -60,12 +71,20 @@ describe('outline', () => {
     expect(await screen.findByText(/on “Dog things”/)).toBeOnTheScreen();
   });
 
-  test('refuses and deletes a photo without a shape', async () => {
-    const { services } = await openOutlineCamera();
+  test('refuses a photo without a shape', async () => {
+    await openOutlineCamera();
 
     await pressButtons('Take photo');
 
     expect(await screen.findByText('No clear shape found')).toBeOnTheScreen();
+  });
+
+  test('deletes a refused photo', async () => {
+    const { services } = await openOutlineCamera();
+
+    await pressButtons('Take photo');
+
+    await screen.findByText('No clear shape found');
     expect(services.fileStorage.listTemporaryUris()).toEqual([]);
   });
 
