@@ -14,6 +14,6 @@ export const NO_MATCH_TIMEOUT_MS = 8000;
 /** The pause after the sheet is dismissed. A label still in view would otherwise reopen it at once. */
 export const RESUME_DELAY_MS = 1500;
 /** How long the notice for an unregistered QR code stays after the code was last seen. */
-export const UNKNOWN_CODE_NOTICE_MS = 4000;
+export const UNREGISTERED_CODE_NOTICE_MS = 4000;
 /** Longer than a label, because a correction starts from all the text in the viewfinder. */
 export const MAX_TYPED_TEXT_LENGTH = 1000;

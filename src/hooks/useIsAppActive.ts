@@ -10,3 +10,11 @@ function subscribe(onChange: () => void) {
 export function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
 }
+
+/** False in the background and in iOS's `inactive` state, which precedes it. */
+export function useIsAppInteractive(): boolean {
+  return useSyncExternalStore(
+    subscribe,
+    () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive',
+  );
+}

@@ -1,6 +1,6 @@
 import type { LabelMethod } from '../types/records';
 
-export const MAX_CANDIDATE_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 10;
 
 export interface Candidate {
   boxId: string;
@@ -9,6 +9,8 @@ export interface Candidate {
   score: number;
   /** The length of the matched label text, which breaks ties; 0 for the other methods. */
   textLength: number;
+  /** The stored hash or normalised text that matched; null for a QR code. */
+  labelValue: string | null;
 }
 
 /**
@@ -23,7 +25,7 @@ export function rankCandidates(candidates: Candidate[]): Candidate[] {
   return [...bestByBoxId.values()].slice(0, MAX_CANDIDATE_COUNT);
 }
 
-function compareCandidates(first: Candidate, second: Candidate): number {
+export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     Number(second.method === 'qr') - Number(first.method === 'qr') ||
     second.score - first.score ||

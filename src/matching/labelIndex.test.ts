@@ -33,8 +33,8 @@ test('reports a QR code without the prefix as foreign', () => {
 
 test('returns every text label that qualifies', () => {
   expect(matchRecognizedLines(index, ['FRAGILE', 'kitchen 2'])).toEqual([
-    { boxId: 'plates', method: 'text', score: 1, textLength: 9 },
-    { boxId: 'pans', method: 'text', score: 1 - 1 / 9, textLength: 9 },
+    { boxId: 'plates', method: 'text', score: 1, textLength: 9, labelValue: 'KITCHEN 2' },
+    { boxId: 'pans', method: 'text', score: 1 - 1 / 9, textLength: 9, labelValue: 'KITCHEN 3' },
   ]);
 });
 

@@ -10,48 +10,75 @@ export type MatchableLabel = Pick<LabelReference, 'boxId' | 'visualHash' | 'norm
 /** The labels on this device, parsed once so that each frame only compares. */
 export interface LabelIndex {
   liveBoxIds: Set<string>;
-  visualLabels: { boxId: string; hash: ParsedHash }[];
-  textLabels: { boxId: string; pattern: TextPattern }[];
+  labelValueByBoxId: Map<string, string>;
+  visualLabels: { boxId: string; labelValue: string; hash: ParsedHash }[];
+  textLabels: { boxId: string; labelValue: string; pattern: TextPattern }[];
   maxTextLength: number;
 }
 
 export type QrMatch =
   | { status: 'matched'; candidate: Candidate }
-  /** One of our codes, for a box that is unknown or deleted. */
+  /** A `box:` payload for a box that is unknown or deleted. */
   | { status: 'unregistered' }
-  /** Someone else's code, such as a courier's. */
+  /** Any other payload, such as a courier's. */
   | { status: 'foreign' };
 
-/** `liveBoxIds` lists every live box, labelled or not: a QR sticker outlasts a relabelling. */
+/** `liveBoxIds` lists every live box, labelled or not: a QR code matches after a relabelling. */
 export function createLabelIndex(liveBoxIds: string[], labels: MatchableLabel[]): LabelIndex {
   const visualLabels = labels.flatMap(({ boxId, visualHash }) =>
-    visualHash ? [{ boxId, hash: parseHash(visualHash) }] : [],
+    visualHash ? [{ boxId, labelValue: visualHash, hash: parseHash(visualHash) }] : [],
   );
   const textLabels = labels.flatMap(({ boxId, normalizedText }) =>
-    normalizedText ? [{ boxId, pattern: createTextPattern(normalizedText) }] : [],
+    normalizedText
+      ? [{ boxId, labelValue: normalizedText, pattern: createTextPattern(normalizedText) }]
+      : [],
   );
   const maxTextLength = textLabels.reduce(
     (max, { pattern }) => Math.max(max, pattern.text.length),
     0,
   );
-  return { liveBoxIds: new Set(liveBoxIds), visualLabels, textLabels, maxTextLength };
+  const labelValueByBoxId = new Map(
+    [...visualLabels, ...textLabels].map(({ boxId, labelValue }) => [boxId, labelValue]),
+  );
+  return {
+    liveBoxIds: new Set(liveBoxIds),
+    labelValueByBoxId,
+    visualLabels,
+    textLabels,
+    maxTextLength,
+  };
+}
+
+/** Returns false once the box is deleted, or the text or visual label that matched is replaced. */
+export function isCandidateCurrent(index: LabelIndex, candidate: Candidate): boolean {
+  if (candidate.method === 'qr') return index.liveBoxIds.has(candidate.boxId);
+  return index.labelValueByBoxId.get(candidate.boxId) === candidate.labelValue;
 }
 
 export function matchQrPayload(index: LabelIndex, payload: string): QrMatch {
   const boxId = parseQrPayload(payload);
   if (boxId === null) return { status: 'foreign' };
   if (!index.liveBoxIds.has(boxId)) return { status: 'unregistered' };
-  return { status: 'matched', candidate: { boxId, method: 'qr', score: 1, textLength: 0 } };
+  return {
+    status: 'matched',
+    candidate: { boxId, method: 'qr', score: 1, textLength: 0, labelValue: null },
+  };
 }
 
 /** Returns every box whose text label qualifies, unranked. */
 export function matchRecognizedLines(index: LabelIndex, recognizedLines: string[]): Candidate[] {
   const query = createTextQuery(recognizedLines, index.maxTextLength);
   const candidates: Candidate[] = [];
-  for (const { boxId, pattern } of index.textLabels) {
+  for (const { boxId, labelValue, pattern } of index.textLabels) {
     const score = scoreTextQuery(query, pattern);
     if (score > 0)
-      candidates.push({ boxId, method: 'text', score, textLength: pattern.text.length });
+      candidates.push({
+        boxId,
+        method: 'text',
+        score,
+        textLength: pattern.text.length,
+        labelValue,
+      });
   }
   return candidates;
 }
@@ -60,9 +87,9 @@ export function matchRecognizedLines(index: LabelIndex, recognizedLines: string[
 export function matchQueryHashes(index: LabelIndex, queryHashes: string[]): Candidate[] {
   const parsedHashes = queryHashes.map(parseHash);
   const candidates: Candidate[] = [];
-  for (const { boxId, hash } of index.visualLabels) {
+  for (const { boxId, labelValue, hash } of index.visualLabels) {
     const score = scoreVisualMatch(parsedHashes, hash);
-    if (score > 0) candidates.push({ boxId, method: 'visual', score, textLength: 0 });
+    if (score > 0) candidates.push({ boxId, method: 'visual', score, textLength: 0, labelValue });
   }
   return candidates;
 }

@@ -4,7 +4,7 @@ import { findSimilarLabels } from './similarLabels';
 const createTextLabel = (boxId, normalizedText) => ({ boxId, visualHash: null, normalizedText });
 const createVisualLabel = (boxId, visualHash) => ({ boxId, visualHash, normalizedText: null });
 
-test('tells identical text from contained and similar text', () => {
+test('distinguishes identical text from contained and similar text', () => {
   const index = createLabelIndex(
     [],
     [
@@ -21,7 +21,7 @@ test('tells identical text from contained and similar text', () => {
   ]);
 });
 
-test('tells an identical hash from a near one', () => {
+test('distinguishes an identical hash from a near one', () => {
   const index = createLabelIndex(
     [],
     [createVisualLabel('near', '00000000000000ff'), createVisualLabel('same', '000000000000000f')],
@@ -35,4 +35,9 @@ test('tells an identical hash from a near one', () => {
 test('ignores the label being replaced', () => {
   const label = createTextLabel('box', 'KITCHEN 2');
   expect(findSimilarLabels(createLabelIndex([], [label]), label)).toEqual([]);
+});
+
+test('returns more boxes than a scan lists', () => {
+  const labels = Array.from({ length: 12 }, (_, index) => createTextLabel(`box-${index}`, 'TOYS'));
+  expect(findSimilarLabels(createLabelIndex([], labels), labels[0])).toHaveLength(11);
 });

@@ -1,4 +1,4 @@
-import { rankCandidates } from './candidates';
+import { compareCandidates } from './candidates';
 import {
   matchQueryHashes,
   matchRecognizedLines,
@@ -6,13 +6,13 @@ import {
   type MatchableLabel,
 } from './labelIndex';
 
-export interface SimilarLabel {
+interface SimilarLabel {
   boxId: string;
   /** True for the same hash or the same normalised text. */
   isIdentical: boolean;
 }
 
-/** Returns the other boxes that a scan of `label` would list too, closest first. */
+/** Returns every other box that qualifies in a scan of `label`, closest first. */
 export function findSimilarLabels(index: LabelIndex, label: MatchableLabel): SimilarLabel[] {
   const { visualHash, normalizedText } = label;
   const candidates = [
@@ -22,7 +22,7 @@ export function findSimilarLabels(index: LabelIndex, label: MatchableLabel): Sim
 
   // "KITCHEN" scores 1 within "KITCHEN 2", so the lengths must agree as well.
   const labelLength = [...(normalizedText ?? '')].length;
-  return rankCandidates(candidates).map(({ boxId, score, textLength }) => ({
+  return candidates.sort(compareCandidates).map(({ boxId, score, textLength }) => ({
     boxId,
     isIdentical: score === 1 && textLength === labelLength,
   }));

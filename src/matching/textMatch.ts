@@ -1,7 +1,7 @@
 import { distance as computeLevenshteinDistance } from 'fastest-levenshtein';
 import { countBits } from './countBits';
 
-export const MIN_TEXT_SIMILARITY = 0.75;
+const MIN_TEXT_SIMILARITY = 0.75;
 
 /** Normalised text, prepared for comparison. */
 export interface TextPattern {

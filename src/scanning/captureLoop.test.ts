@@ -17,7 +17,7 @@ import { startCaptureLoop } from './captureLoop';
 import { createFrameCapture } from './frameCapture';
 
 const labelIndex = createLabelIndex(
-  ['iconBox', 'textBox'],
+  ['iconBox', 'textBox', 'left', 'right'],
   [
     { boxId: 'iconBox', visualHash: BUILT_IN_ICONS.paw.hash, normalizedText: null },
     { boxId: 'textBox', visualHash: null, normalizedText: 'KITCHEN 2' },
@@ -36,13 +36,13 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 function startLoop() {
-  const captureFromHandle = createFrameCapture(fakes.frameExtractor);
+  const captureViewfinder = createFrameCapture(fakes.frameExtractor, fakes.camera);
   const boxIdsByFrame = [];
   const onCameraFailure = jest.fn();
   const stopLoop = startCaptureLoop({
     services: fakes,
-    labelIndex,
-    captureFrame: () => captureFromHandle(fakes.camera, PREVIEW_GEOMETRY),
+    getLabelIndex: () => labelIndex,
+    captureFrame: () => captureViewfinder(PREVIEW_GEOMETRY),
     onCaptureStart: () => {},
     onCaptureFinish: ({ candidates }) => boxIdsByFrame.push(candidates.map(({ boxId }) => boxId)),
     onCameraFailure,
@@ -61,6 +61,15 @@ test('matches the shape and the text of one frame', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(boxIdsByFrame).toEqual([['iconBox', 'textBox']]);
+});
+
+test('matches every QR code in the viewfinder', async () => {
+  fakes = createScanningFakes();
+  fakes.qrCodeReader.setPayloads(['parcel 123', 'box:left', 'box:right']);
+  const { boxIdsByFrame } = startLoop();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(boxIdsByFrame).toEqual([['left', 'right']]);
 });
 
 test('leaves no file and no bitmap after 500 iterations', async () => {
@@ -92,13 +101,27 @@ test('reports a sideways shape once two consecutive frames agree', async () => {
   expect(boxIdsByFrame).toEqual([['textBox'], ['iconBox', 'textBox']]);
 });
 
-test('matches the shape and deletes the image when text recognition fails', async () => {
-  jest.spyOn(fakes.textRecognizer, 'recognizeLines').mockRejectedValue(new Error('Not linked'));
-  const { boxIdsByFrame } = startLoop();
-  await jest.advanceTimersByTimeAsync(0);
+describe.each([
+  ['textRecognizer', 'recognizeLines', ['iconBox']],
+  ['qrCodeReader', 'readPayloads', ['iconBox', 'textBox']],
+])('when %s.%s rejects', (serviceName, methodName, expectedBoxIds) => {
+  beforeEach(() => {
+    jest.spyOn(fakes[serviceName], methodName).mockRejectedValue(new Error('Not linked'));
+  });
 
-  expect(boxIdsByFrame).toEqual([['iconBox']]);
-  expect(fakes.fileStorage.listTemporaryUris()).toEqual([]);
+  test('matches by the other methods', async () => {
+    const { boxIdsByFrame } = startLoop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(boxIdsByFrame).toEqual([expectedBoxIds]);
+  });
+
+  test('deletes the image', async () => {
+    startLoop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fakes.fileStorage.listTemporaryUris()).toEqual([]);
+  });
 });
 
 test('matches the text when the frame cannot be decoded', async () => {
@@ -109,13 +132,20 @@ test('matches the text when the frame cannot be decoded', async () => {
   expect(boxIdsByFrame).toEqual([['textBox']]);
 });
 
+test('matches the shape when text recognition times out', async () => {
+  delayRecognition(2 * RECOGNITION_TIMEOUT_MS);
+  const { boxIdsByFrame } = startLoop();
+  await jest.advanceTimersByTimeAsync(RECOGNITION_TIMEOUT_MS);
+
+  expect(boxIdsByFrame).toEqual([['iconBox']]);
+});
+
 test('keeps the image until a recognition that timed out has settled', async () => {
   delayRecognition(2 * RECOGNITION_TIMEOUT_MS);
-  const { boxIdsByFrame, stopLoop } = startLoop();
+  const { stopLoop } = startLoop();
 
   await jest.advanceTimersByTimeAsync(RECOGNITION_TIMEOUT_MS);
   stopLoop();
-  expect(boxIdsByFrame).toEqual([['iconBox']]);
   expect(fakes.fileStorage.listTemporaryUris()).toHaveLength(1);
 
   await jest.runAllTimersAsync();
@@ -141,12 +171,18 @@ test('ends with a camera failure after consecutive failed captures', async () =>
   expect(onCameraFailure).toHaveBeenCalledTimes(1);
 });
 
-test('cleans up but does not report the frame in progress when stopped', async () => {
+test('does not report the frame in progress when stopped', async () => {
   const { boxIdsByFrame, stopLoop } = startLoop();
   stopLoop();
   await jest.runAllTimersAsync();
 
   expect(boxIdsByFrame).toEqual([]);
+});
+
+test('leaves no file and no bitmap when stopped during a capture', async () => {
+  startLoop().stopLoop();
+  await jest.runAllTimersAsync();
+
   expect(fakes.fileStorage.listTemporaryUris()).toEqual([]);
   expect(fakes.camera.getUnreleasedPictureCount()).toBe(0);
 });

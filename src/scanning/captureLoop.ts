@@ -3,16 +3,17 @@ import {
   CAPTURE_RETRY_DELAY_MS,
   MAX_CONSECUTIVE_CAPTURE_FAILURES,
 } from '../config/scanning';
-import { decodePngFrame } from '../matching/decodeFrame';
 import { matchCameraFrame, type FrameMatch } from '../matching/frameMatch';
-import { matchRecognizedLines, type LabelIndex } from '../matching/labelIndex';
+import type { LabelIndex } from '../matching/labelIndex';
+import type { GrayscaleFrame } from '../matching/visualHash';
 import type { Frame } from '../services/frameExtractor';
-import { recognizeLinesAndDeleteImage, type RecognitionServices } from './recognition';
-import type { ScanResult } from './scanSession';
+import type { RecognitionServices } from './recognition';
+import { EMPTY_SCAN_RESULT, scanFrame, type ScanResult } from './scanFrame';
 
-export interface CaptureLoopOptions {
+interface CaptureLoopOptions {
   services: RecognitionServices;
-  labelIndex: LabelIndex;
+  /** Called for each frame, so that a change of labels needs no restart of the loop. */
+  getLabelIndex: () => LabelIndex;
   captureFrame: () => Promise<Frame>;
   onCaptureStart: () => void;
   /** A failed capture finishes with an empty result. */
@@ -26,45 +27,32 @@ export interface CaptureLoopOptions {
  * in progress is then cleaned up but not reported.
  */
 export function startCaptureLoop(options: CaptureLoopOptions): () => void {
-  const { services, labelIndex } = options;
   let isStopped = false;
   let failureCount = 0;
-  let visualMatch: FrameMatch | null = null;
+  let latestMatch: FrameMatch | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function matchShape(frame: Frame): FrameMatch | null {
-    try {
-      return matchCameraFrame(labelIndex, decodePngFrame(frame.pngBase64), visualMatch);
-    } catch {
-      // The frame's text can still match.
-      return null;
-    }
+  function matchShape(labelIndex: LabelIndex, frame: GrayscaleFrame) {
+    latestMatch = matchCameraFrame(labelIndex, frame, latestMatch);
+    return latestMatch.candidates;
   }
 
-  async function scanFrame(frame: Frame): Promise<ScanResult> {
-    // Text recognition runs on a native thread while this thread computes the hashes.
-    const pendingLines = recognizeLinesAndDeleteImage(services, frame);
-    visualMatch = matchShape(frame);
-    const recognizedLines = await pendingLines;
-    const textCandidates = matchRecognizedLines(labelIndex, recognizedLines);
-    return { candidates: [...(visualMatch?.candidates ?? []), ...textCandidates], recognizedLines };
-  }
-
-  async function captureAndScan(): Promise<ScanResult> {
+  async function scanNextFrame(): Promise<ScanResult> {
     try {
-      const result = await scanFrame(await options.captureFrame());
+      const frame = await options.captureFrame();
+      const result = await scanFrame(options.services, options.getLabelIndex(), frame, matchShape);
       failureCount = 0;
       return result;
     } catch {
       failureCount += 1;
-      visualMatch = null;
-      return { candidates: [], recognizedLines: [] };
+      latestMatch = null;
+      return EMPTY_SCAN_RESULT;
     }
   }
 
   async function runIteration() {
     options.onCaptureStart();
-    const result = await captureAndScan();
+    const result = await scanNextFrame();
     if (isStopped) return;
     if (failureCount < MAX_CONSECUTIVE_CAPTURE_FAILURES) {
       timer = setTimeout(runIteration, failureCount ? CAPTURE_RETRY_DELAY_MS : CAPTURE_INTERVAL_MS);

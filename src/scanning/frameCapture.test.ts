@@ -7,11 +7,11 @@ beforeEach(() => jest.useFakeTimers());
 function createSlowCapture(captureDurationMs) {
   const fakes = createScanningFakes();
   const takePicture = jest.fn(() => waitForMs(captureDurationMs).then(fakes.camera.takePicture));
-  const captureFromHandle = createFrameCapture(fakes.frameExtractor);
+  const captureViewfinder = createFrameCapture(fakes.frameExtractor, { takePicture });
   return {
     ...fakes,
     takePicture,
-    captureFrame: () => captureFromHandle({ takePicture }, PREVIEW_GEOMETRY),
+    captureFrame: () => captureViewfinder(PREVIEW_GEOMETRY),
   };
 }
 
@@ -51,7 +51,7 @@ test('releases the picture when cropping fails', async () => {
   const { camera, frameExtractor } = createScanningFakes();
   jest.spyOn(frameExtractor, 'extractFrame').mockRejectedValue(new Error('Disk full'));
 
-  await expect(createFrameCapture(frameExtractor)(camera, PREVIEW_GEOMETRY)).rejects.toThrow(
+  await expect(createFrameCapture(frameExtractor, camera)(PREVIEW_GEOMETRY)).rejects.toThrow(
     'Disk full',
   );
 

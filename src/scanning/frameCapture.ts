@@ -17,10 +17,10 @@ async function takePictureWithTimeout(camera: CameraHandle): Promise<Picture> {
 }
 
 /** Returns a function that captures what the viewfinder shows. Concurrent calls are queued. */
-export function createFrameCapture(frameExtractor: FrameExtractor) {
+export function createFrameCapture(frameExtractor: FrameExtractor, camera: CameraHandle) {
   const mutex = new Mutex();
 
-  return (camera: CameraHandle, geometry: PreviewGeometry): Promise<Frame> =>
+  return (geometry: PreviewGeometry): Promise<Frame> =>
     mutex.runExclusive(async () => {
       const picture = await takePictureWithTimeout(camera);
       try {

@@ -2,27 +2,23 @@ import { decodePngFrame } from '../matching/decodeFrame';
 import { normalizeLabelText } from '../matching/textMatch';
 import { findVisualReference, type VisualReference } from '../matching/visualHash';
 import type { Frame } from '../services/frameExtractor';
-import {
-  readQrPayloads,
-  recognizeLinesAndDeleteImage,
-  type RecognitionServices,
-} from './recognition';
+import { readQrPayloads, recognizeAndDeleteImage, type RecognitionServices } from './recognition';
 
 export interface ReferencePhoto extends VisualReference {
   kind: 'photo';
-  /** A temporary file that the receiver deletes. */
+  /** A temporary file that the caller deletes. */
   imageUri: string;
 }
 
 export type CapturedLabel = ReferencePhoto | { kind: 'text'; text: string };
 export type RefusalReason = 'noShape' | 'hasQrCode' | 'noText';
-type LabelReading = CapturedLabel | { kind: 'refusal'; reason: RefusalReason };
+type RegistrationResult = CapturedLabel | { kind: 'refusal'; reason: RefusalReason };
 
 /** Finds the shape to register in `frame`. The frame's image is deleted unless it is accepted. */
 export async function readReferencePhoto(
   services: RecognitionServices,
   frame: Frame,
-): Promise<LabelReading> {
+): Promise<RegistrationResult> {
   let reference: VisualReference | null = null;
   try {
     // All QR codes hash alike, so this label would match every one of them.
@@ -40,8 +36,8 @@ export async function readReferencePhoto(
 export async function readLabelText(
   services: RecognitionServices,
   frame: Frame,
-): Promise<LabelReading> {
-  const lines = await recognizeLinesAndDeleteImage(services, frame);
-  const text = lines.filter((line) => normalizeLabelText(line) !== '').join(' ');
+): Promise<RegistrationResult> {
+  const { recognizedLines } = await recognizeAndDeleteImage(services, frame);
+  const text = recognizedLines.filter((line) => normalizeLabelText(line) !== '').join(' ');
   return text ? { kind: 'text', text } : { kind: 'refusal', reason: 'noText' };
 }

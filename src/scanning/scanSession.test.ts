@@ -1,8 +1,15 @@
+import { createLabelIndex } from '../matching/labelIndex';
 import { INITIAL_SCAN_SESSION, isCameraMatching, reduceScanSession } from './scanSession';
 
 const qrCandidate = { boxId: 'qrBox', method: 'qr', score: 1, textLength: 0 };
 const iconCandidate = { boxId: 'iconBox', method: 'visual', score: 0.9, textLength: 0 };
-const textCandidate = { boxId: 'textBox', method: 'text', score: 1, textLength: 9 };
+const textCandidate = {
+  boxId: 'textBox',
+  method: 'text',
+  score: 1,
+  textLength: 9,
+  labelValue: 'KITCHEN 2',
+};
 
 const qrCodeMatched = { type: 'qrCodeMatched', candidate: qrCandidate };
 const captureStarted = { type: 'captureStarted' };
@@ -39,6 +46,25 @@ test('merges the matches of all methods, QR first and then by score', () => {
   );
 
   expect(listBoxIds(session)).toEqual(['qrBox', 'textBox', 'iconBox']);
+});
+
+test('ranks a QR code in the viewfinder above one that only the live scanner reports', () => {
+  const session = reduceEvents(qrCodeMatched, runCapture([{ ...qrCandidate, boxId: 'aimedBox' }]));
+
+  expect(listBoxIds(session)).toEqual(['aimedBox', 'qrBox']);
+});
+
+test('lists every code that the live scanner reports', () => {
+  const candidate = { ...qrCandidate, boxId: 'otherBox' };
+  const session = reduceEvents(qrCodeMatched, { ...qrCodeMatched, candidate });
+
+  expect(listBoxIds(session)).toEqual(['qrBox', 'otherBox']);
+});
+
+test('returns the same session for a repeated QR code', () => {
+  const session = reduceEvents(qrCodeMatched);
+
+  expect(reduceScanSession(session, qrCodeMatched)).toBe(session);
 });
 
 test('ignores the camera after matching has stopped', () => {
@@ -92,17 +118,32 @@ test('resumes searching when typing is cancelled without a result', () => {
   expect(reduceEvents(typingStarted, { type: 'typingCancelled' }).phase).toBe('searching');
 });
 
-test('removes a candidate whose box was deleted', () => {
-  const session = reduceEvents(runCapture([iconCandidate, textCandidate]), {
-    type: 'boxesChanged',
-    liveBoxIds: new Set(['iconBox']),
+describe('when the labels change', () => {
+  const textLabel = { boxId: 'textBox', visualHash: null, normalizedText: 'KITCHEN 2' };
+  const changeLabels = (liveBoxIds, labels) => ({
+    type: 'labelsChanged',
+    labelIndex: createLabelIndex(liveBoxIds, labels),
   });
 
-  expect(listBoxIds(session)).toEqual(['iconBox']);
-});
+  test('removes a candidate whose box was deleted', () => {
+    const session = reduceEvents(
+      runCapture([qrCandidate, textCandidate]),
+      changeLabels(['textBox'], [textLabel]),
+    );
 
-test('resumes searching when the last candidate is deleted', () => {
-  expect(reduceEvents(qrCodeMatched, { type: 'boxesChanged', liveBoxIds: new Set() }).phase).toBe(
-    'searching',
-  );
+    expect(listBoxIds(session)).toEqual(['textBox']);
+  });
+
+  test('keeps a QR candidate whose box was relabelled', () => {
+    const session = reduceEvents(
+      qrCodeMatched,
+      changeLabels(['qrBox'], [{ ...textLabel, boxId: 'qrBox' }]),
+    );
+
+    expect(listBoxIds(session)).toEqual(['qrBox']);
+  });
+
+  test('resumes searching when the last candidate is deleted', () => {
+    expect(reduceEvents(qrCodeMatched, changeLabels([], [])).phase).toBe('searching');
+  });
 });

@@ -16,7 +16,7 @@ test('returns no gap for overlapping boxes', () => {
   expect(computeGap(square, overlapping)).toBe(0);
 });
 
-test('tells containment from overlap', () => {
+test('distinguishes containment from overlap', () => {
   expect(containsBounds(square, { left: 10, top: 12, width: 10, height: 2 })).toBe(true);
   expect(containsBounds(square, overlapping)).toBe(false);
 });

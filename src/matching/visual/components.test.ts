@@ -1,8 +1,8 @@
 import { findComponents } from './components';
 
 /** Each digit is a magnitude. */
-function parseGradient(picture) {
-  const rows = picture.trim().split(/\s+/);
+function parseGradient(text) {
+  const rows = text.trim().split(/\s+/);
   const magnitudes = Float32Array.from(rows.join(''), (character) => Number(character) || 0);
   return { width: rows[0].length, height: rows.length, magnitudes };
 }

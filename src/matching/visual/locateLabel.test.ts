@@ -16,18 +16,18 @@ describe('findQueryRegions', () => {
     expect(findQueryBounds(LETTER_F)).toEqual(Array(4).fill(LETTER_BOUNDS));
   });
 
-  test('offers a picture with and without its paper', () => {
+  test('returns a picture with and without its paper', () => {
     expect(findQueryBounds(LETTER_ON_PAPER)).toEqual(
       expect.arrayContaining([PAPER_BOUNDS, LETTER_BOUNDS]),
     );
   });
 
-  test('offers a picture without its caption', () => {
+  test('returns a picture without its caption', () => {
     const caption = { left: 40, top: 103, width: 48, height: 4 };
     expect(findQueryBounds([...LETTER_ON_PAPER, caption])).toContainEqual(LETTER_BOUNDS);
   });
 
-  test('offers a shape that touches the border', () => {
+  test('returns a shape that touches the border', () => {
     const shiftedShape = LETTER_F.map((part) => ({ ...part, top: part.top - 32 }));
     expect(findQueryBounds(shiftedShape)).toContainEqual({ ...LETTER_BOUNDS, top: 1 });
   });

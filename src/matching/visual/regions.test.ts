@@ -23,7 +23,7 @@ describe('growRegion', () => {
   const near = createComponent({ left: 65, size: 5 });
   const far = createComponent({ left: 75, size: 5 });
 
-  test('leaves out a distant component', () => {
+  test('excludes a distant component', () => {
     expect(growRegion([central, far], 0.25).components).toEqual([central]);
   });
 
@@ -31,7 +31,7 @@ describe('growRegion', () => {
     expect(growRegion([central, far, near], 0.25).components).toEqual([central, near, far]);
   });
 
-  test('leaves out a faint component', () => {
+  test('excludes a faint component', () => {
     expect(growRegion([central, { ...near, magnitudeSum: 0.5 }], 0.25).components).toEqual([
       central,
     ]);

@@ -13,7 +13,7 @@ const DCT_BASIS = Array.from({ length: BAND_SIZE }, (_, frequency) =>
   ),
 );
 
-/** 0 for the mean (DC) term, and greater for finer detail, which tells similar shapes apart. */
+/** 0 for the mean (DC) term, and greater for finer detail, which distinguishes similar shapes. */
 const COEFFICIENT_WEIGHTS = Array.from({ length: BAND_SIZE * BAND_SIZE }, (_, index) =>
   Math.sqrt(Math.hypot(index % BAND_SIZE, Math.floor(index / BAND_SIZE))),
 );

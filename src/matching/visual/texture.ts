@@ -1,6 +1,6 @@
 import { GRID_SIZE } from './grid';
 
-/** The cells left out on each side, where a shape's outline lies. */
+/** The cells excluded on each side, where a shape's outline lies. */
 const MARGIN_CELL_COUNT = 3;
 /** Standard deviation over mean. A drawing varies more: it has both lines and empty space. */
 const MAX_TEXTURE_VARIATION = 0.3;

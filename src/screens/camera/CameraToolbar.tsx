@@ -20,7 +20,7 @@ export function CameraToolbar({ controller, isBusy, onPickPhoto, onType }: Props
   const isLibraryDenied = useIsLibraryDenied();
   const { isTorchOn, problem } = controller;
 
-  // Without the camera these are the only inputs, so their labels are spelled out.
+  // Without the camera these are the only inputs, so they get visible labels.
   if (problem) {
     if (isBusy) return <StatusChip label={t('scan.readingPhoto')} isBusy />;
     return (

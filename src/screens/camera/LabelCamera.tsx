@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../theme/metrics';
@@ -8,6 +9,7 @@ import type { Theme } from '../../theme/theme';
 import { ThemeProvider, useStyles } from '../../theme/ThemeProvider';
 import { CameraProblem } from './CameraProblem';
 import { LivePreview, type LivePreviewProps } from './LivePreview';
+import { useZoomGestures } from './useZoomGestures';
 
 interface Props extends LivePreviewProps {
   /** Pinned to the top. Like `toolbar`, it stays when the camera is unavailable. */
@@ -21,6 +23,7 @@ interface Props extends LivePreviewProps {
 export function LabelCamera({ header, toolbar, children, ...previewProps }: Props) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { zoom, pinch, doubleTap } = useZoomGestures();
   const { controller } = previewProps;
   const { layout } = controller;
   const footer = (
@@ -43,18 +46,24 @@ export function LabelCamera({ header, toolbar, children, ...previewProps }: Prop
   return (
     <ThemeProvider colorScheme="dark">
       {controller.isVisible && <StatusBar style="light" />}
-      <View style={styles.screen}>
-        <LivePreview {...previewProps} />
-        <View
-          style={[styles.header, { marginTop: insets.top, height: viewfinderBottom - insets.top }]}
-        >
-          {header}
+      {/* On the whole screen, because one finger of a pinch is often over the guidance. */}
+      <GestureDetector gesture={pinch}>
+        <View style={styles.screen}>
+          <LivePreview {...previewProps} zoom={zoom} doubleTap={doubleTap} />
+          <View
+            style={[
+              styles.header,
+              { marginTop: insets.top, height: viewfinderBottom - insets.top },
+            ]}
+          >
+            {header}
+          </View>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.guidance}>
+            {children}
+          </ScrollView>
+          {footer}
         </View>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.guidance}>
-          {children}
-        </ScrollView>
-        {footer}
-      </View>
+      </GestureDetector>
     </ThemeProvider>
   );
 }

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, type TapGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useServices } from '../../services/ServicesProvider';
 import type { CameraController } from './useCameraController';
-import { useZoomGesture } from './useZoomGesture';
 import { Viewfinder } from './Viewfinder';
 
 export interface LivePreviewProps {
@@ -14,20 +13,26 @@ export interface LivePreviewProps {
   onQrCodeScanned?: (payload: string) => void;
 }
 
+interface Props extends LivePreviewProps {
+  zoom: number;
+  doubleTap: TapGesture;
+}
+
 export function LivePreview({
   controller,
   isSweeping,
   isLifted,
   onQrCodeScanned,
-}: LivePreviewProps) {
+  zoom,
+  doubleTap,
+}: Props) {
   const { camera } = useServices();
-  const { zoom, gesture } = useZoomGesture();
   const { layout } = controller;
   const lift = isLifted ? layout.maxLift : 0;
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(-lift) }] }));
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={doubleTap}>
       <Animated.View
         aria-hidden
         style={[styles.preview, { top: layout.previewTop, ...layout.previewSize }, liftStyle]}

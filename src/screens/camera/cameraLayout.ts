@@ -4,7 +4,7 @@ import type { Size } from '../../services/frameExtractor';
 const MIN_VIEWFINDER_SIDE = 160;
 const MAX_VIEWFINDER_SIDE = 380;
 const VIEWFINDER_WIDTH_RATIO = 0.68;
-/** The share of the spare height that lies above the viewfinder. */
+/** The fraction of the unused height that lies above the viewfinder. */
 const TOP_SPACE_RATIO = 0.7;
 const TOP_MARGIN = 24;
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsAppInteractive } from '../../hooks/useIsAppActive';
 import { createFrameCapture } from '../../scanning/frameCapture';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesProvider';
@@ -21,13 +21,14 @@ interface Options {
 export type CameraController = ReturnType<typeof useCameraController>;
 
 /**
- * The state of a `LabelCamera`. The camera runs only while its screen is focused and the app is in
- * the foreground.
+ * The state of a `LabelCamera`. The camera runs only while its screen is focused and the app is
+ * interactive. iOS stops the capture session before JavaScript receives the `background` state, and
+ * a capture without an active video connection raises a native exception.
  */
 export function useCameraController({ headerHeight, controlsHeight, bottomInset }: Options) {
   const { frameExtractor } = useServices();
   const isFocused = useIsFocused();
-  const isVisible = useIsAppActive() && isFocused;
+  const isVisible = useIsAppInteractive() && isFocused;
   const { permission, requestPermission } = useCameraPermission(isVisible);
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -42,11 +43,19 @@ export function useCameraController({ headerHeight, controlsHeight, bottomInset 
     [width, height, top, bottom],
   );
 
-  const [captureFromHandle] = useState(() => createFrameCapture(frameExtractor));
-  const captureFrame = useMemo(
-    () => (isRunning && handle ? () => captureFromHandle(handle, layout) : null),
-    [captureFromHandle, handle, isRunning, layout],
+  // One queue per handle: on Android, a capture never settles once its preview has unmounted.
+  const captureViewfinder = useMemo(
+    () => handle && createFrameCapture(frameExtractor, handle),
+    [frameExtractor, handle],
   );
+  const captureFrame = useMemo(
+    () => (isRunning && captureViewfinder ? () => captureViewfinder(layout) : null),
+    [captureViewfinder, isRunning, layout],
+  );
+
+  useEffect(() => {
+    if (isVisible) return () => setHasFailed(false);
+  }, [isVisible]);
 
   useEffect(() => {
     if (!isRunning) return;

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CameraNotice } from '../camera/CameraNotice';
 import { RecognizedTextRow } from './RecognizedTextRow';
+import { UnregisteredCodeNotice } from './UnregisteredCodeNotice';
 
 interface Props {
   hasLabels: boolean;
-  isCameraRunning: boolean;
   isUnregisteredCodeInView: boolean;
   recognizedLines: string[];
   onEditText: () => void;
@@ -14,25 +14,14 @@ interface Props {
 /** Shows the most specific explanation of why nothing has matched yet. */
 export function ScanNotices({
   hasLabels,
-  isCameraRunning,
   isUnregisteredCodeInView,
   recognizedLines,
   onEditText,
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!isCameraRunning) return null;
 
-  if (isUnregisteredCodeInView) {
-    return (
-      <CameraNotice
-        tone="highlight"
-        icon="qr-code-outline"
-        title={t('scan.unregistered.title')}
-        message={t('scan.unregistered.message')}
-      />
-    );
-  }
+  if (isUnregisteredCodeInView) return <UnregisteredCodeNotice />;
   if (!hasLabels) {
     return (
       <CameraNotice

@@ -7,6 +7,7 @@ import { useSpacesQuery } from '../../hooks/useSpaces';
 import type { ScanSession } from '../../scanning/scanSession';
 import { CandidateRow } from './CandidateRow';
 import { RecognizedTextRow } from './RecognizedTextRow';
+import { UnregisteredCodeNotice } from './UnregisteredCodeNotice';
 
 interface Props {
   session: ScanSession;
@@ -40,6 +41,7 @@ export function ScanResults({ session, onOpenBox, onOpenSearch, onEditText, onSc
           {t(`scan.${outcome}.message`)}
         </AppText>
       </View>
+      {outcome === 'candidates' && session.hasUnregisteredCode && <UnregisteredCodeNotice />}
       {candidates.map((candidate) => (
         <CandidateRow
           key={candidate.boxId}

@@ -53,10 +53,10 @@ export function Scanner({ labelIndex, hasLabels }: Props) {
         isLifted={isSheetOpen}
         onQrCodeScanned={scan.scanQrPayload}
         header={
-          isSearching && (
+          isSearching &&
+          camera.isRunning && (
             <ScanNotices
               hasLabels={hasLabels}
-              isCameraRunning={camera.isRunning}
               isUnregisteredCodeInView={scan.isUnregisteredCodeInView}
               recognizedLines={session.recognizedLines}
               onEditText={startTyping}

@@ -1,11 +1,13 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ToastProvider';
-import { RESUME_DELAY_MS, UNKNOWN_CODE_NOTICE_MS } from '../../config/scanning';
+import { RESUME_DELAY_MS, UNREGISTERED_CODE_NOTICE_MS } from '../../config/scanning';
+import { matchPhotoFrame } from '../../matching/frameMatch';
 import { matchQrPayload, matchRecognizedLines, type LabelIndex } from '../../matching/labelIndex';
 import { startCaptureLoop } from '../../scanning/captureLoop';
 import { getFullRect } from '../../scanning/cropRect';
-import { pickLibraryFrame, scanLibraryFrame } from '../../scanning/libraryPhoto';
+import { pickLibraryFrame } from '../../scanning/libraryPhoto';
+import { scanFrame } from '../../scanning/scanFrame';
 import {
   INITIAL_SCAN_SESSION,
   isCameraMatching,
@@ -24,22 +26,27 @@ export function useScanSession(labelIndex: LabelIndex, camera: CameraController)
   const { captureFrame, setHasFailed } = camera;
   const isMatching = isCameraMatching(session);
   const hasCandidates = session.candidates.length > 0;
+  const getLabelIndex = useEffectEvent(() => labelIndex);
 
   useEffect(() => {
     if (!isMatching || !captureFrame) return;
     return startCaptureLoop({
       services,
-      labelIndex,
+      getLabelIndex,
       captureFrame,
       onCaptureStart: () => dispatch({ type: 'captureStarted' }),
-      onCaptureFinish: (result) => dispatch({ type: 'captureFinished', result }),
+      onCaptureFinish(result) {
+        dispatch({ type: 'captureFinished', result });
+        if (result.hasUnregisteredCode) setUnregisteredScanCount((count) => count + 1);
+      },
       onCameraFailure: () => setHasFailed(true),
     });
-  }, [captureFrame, isMatching, labelIndex, services, setHasFailed]);
+  }, [captureFrame, isMatching, services, setHasFailed]);
 
+  // New candidates are checked too: their frame may have been matched against an earlier index.
   useEffect(() => {
-    dispatch({ type: 'boxesChanged', liveBoxIds: labelIndex.liveBoxIds });
-  }, [labelIndex]);
+    dispatch({ type: 'labelsChanged', labelIndex });
+  }, [labelIndex, session.candidates]);
 
   useEffect(() => {
     if (hasCandidates) services.haptics.playFeedback('impact');
@@ -54,7 +61,7 @@ export function useScanSession(labelIndex: LabelIndex, camera: CameraController)
   // Each further scan of the code restarts the timer, so the notice stays while it is in view.
   useEffect(() => {
     if (unregisteredScanCount === 0) return;
-    const timer = setTimeout(() => setUnregisteredScanCount(0), UNKNOWN_CODE_NOTICE_MS);
+    const timer = setTimeout(() => setUnregisteredScanCount(0), UNREGISTERED_CODE_NOTICE_MS);
     return () => clearTimeout(timer);
   }, [unregisteredScanCount]);
 
@@ -70,10 +77,8 @@ export function useScanSession(labelIndex: LabelIndex, camera: CameraController)
     try {
       const frame = await pickLibraryFrame(services, getFullRect);
       if (!frame) return dispatch({ type: 'restarted' });
-      dispatch({
-        type: 'photoScanned',
-        result: await scanLibraryFrame(services, labelIndex, frame),
-      });
+      const result = await scanFrame(services, labelIndex, frame, matchPhotoFrame);
+      dispatch({ type: 'photoScanned', result });
     } catch {
       showToast(t('scan.unreadablePhoto'), 'error');
       dispatch({ type: 'restarted' });
@@ -83,7 +88,8 @@ export function useScanSession(labelIndex: LabelIndex, camera: CameraController)
   function scanTypedText(text: string) {
     const recognizedLines = text.split('\n');
     const candidates = matchRecognizedLines(labelIndex, recognizedLines);
-    dispatch({ type: 'textSubmitted', result: { candidates, recognizedLines } });
+    const result = { candidates, recognizedLines, hasUnregisteredCode: false };
+    dispatch({ type: 'textSubmitted', result });
   }
 
   return {

@@ -1,21 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SYSTEM_SETTINGS_URL } from '../../fakes/linking';
-import { pressButtons } from '../../support/controls';
+import { resetAppState, setAppState } from '../../support/appState';
+import { pressButtons, pressControl } from '../../support/controls';
 import { openScan } from './support';
 
-afterEach(() => {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
-});
-
-function setAppState(state) {
-  AppState.currentState = state;
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
+afterEach(resetAppState);
 
 async function openRunningCamera() {
   const app = await openScan();
@@ -62,20 +52,43 @@ test('starts the camera on return from granting it in the system settings', asyn
   expect(await screen.findByText('Point at a label')).toBeOnTheScreen();
 });
 
-test('stops the camera in the background', async () => {
+test.each(['background', 'inactive'])('stops the camera in the %s state', async (appState) => {
   const { camera } = await openRunningCamera();
 
-  await setAppState('background');
+  await setAppState(appState);
 
   expect(camera.getPreviewProps()).toBeNull();
 });
 
 test('stops the camera on another tab', async () => {
-  const { camera, user } = await openRunningCamera();
+  const { camera } = await openRunningCamera();
 
-  await user.press(screen.getByRole('tab', { name: 'Boxes' }));
+  await pressControl('tab', 'Boxes');
 
   expect(camera.getPreviewProps()).toBeNull();
+});
+
+test('captures at once after a restart, although the last capture never settled', async () => {
+  const { services } = await openScan({
+    prepareFakes: ({ camera }) =>
+      jest.spyOn(camera, 'takePicture').mockReturnValue(new Promise(() => {})),
+  });
+  await screen.findByText('Point at a label');
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(services.camera.takePicture).toHaveBeenCalledTimes(2);
+});
+
+test('retries a failed camera on return to the app', async () => {
+  const { camera } = await openRunningCamera();
+  await act(async () => camera.getPreviewProps().onError());
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(camera.getPreviewProps()).not.toBeNull();
 });
 
 test('restarts a failed camera on Retry', async () => {

@@ -97,6 +97,25 @@ test('reports a QR label of an unknown box', async () => {
   expect(screen.getByText(UNREGISTERED_TITLE)).toBeOnTheScreen();
 });
 
+test('reports an unknown QR label that only the still shows', async () => {
+  await openScan({ prepareFakes: ({ qrCodeReader }) => qrCodeReader.setPayloads(['box:unknown']) });
+
+  expect(await screen.findByText(UNREGISTERED_TITLE)).toBeOnTheScreen();
+});
+
+test('reports an unknown QR label whose caption matches another box', async () => {
+  await openScan({
+    prepareFakes({ qrCodeReader, textRecognizer }) {
+      qrCodeReader.setPayloads(['box:unknown']);
+      textRecognizer.setLines(['Kitchen 3']);
+    },
+  });
+
+  await findButton(/^Plates/);
+
+  expect(screen.getByText(UNREGISTERED_TITLE)).toBeOnTheScreen();
+});
+
 test('ignores a QR code that is not a box label', async () => {
   const { scanQrCode } = await openScan();
 
@@ -106,7 +125,7 @@ test('ignores a QR code that is not a box label', async () => {
   expect(screen.getByText('Point at a label')).toBeOnTheScreen();
 });
 
-test('says so when no box has a label', async () => {
+test('shows a notice when no box has a label', async () => {
   await openScan({ seed: seedBox });
 
   expect(await screen.findByText('No labels yet')).toBeOnTheScreen();

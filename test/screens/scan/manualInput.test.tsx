@@ -46,13 +46,21 @@ describe('text', () => {
 });
 
 describe('library photo', () => {
-  test('finds a box and leaves no temporary file', async () => {
+  test('finds a box by its QR code', async () => {
     const { services, seeded } = await openScanWithoutCamera();
     services.qrCodeReader.setPayloads([createQrPayload(seeded)]);
 
     await pressButtons('Choose a photo');
 
     expect(await findButton(/^Camping gear/)).toBeOnTheScreen();
+  });
+
+  test('leaves no temporary file', async () => {
+    const { services } = await openScanWithoutCamera();
+
+    await pressButtons('Choose a photo');
+
+    await screen.findByText('No label matches this photo');
     expect(services.fileStorage.listTemporaryUris()).toEqual([]);
   });
 
@@ -80,16 +88,26 @@ describe('library photo', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  test('reports an unreadable photo and deletes its copy', async () => {
+  async function pickUnreadablePhoto() {
     const { services } = await openScanWithoutCamera();
     jest
       .spyOn(services.frameExtractor, 'extractFrame')
       .mockRejectedValue(new Error('Invalid image'));
-
     await pressButtons('Choose a photo');
+    return services;
+  }
+
+  test('reports an unreadable photo', async () => {
+    await pickUnreadablePhoto();
 
     expect(await screen.findByText(/couldn’t be opened/)).toBeOnTheScreen();
-    expect(services.fileStorage.listTemporaryUris()).toEqual([]);
+  });
+
+  test('deletes the copy of an unreadable photo', async () => {
+    const { fileStorage } = await pickUnreadablePhoto();
+
+    await screen.findByText(/couldn’t be opened/);
+    expect(fileStorage.listTemporaryUris()).toEqual([]);
   });
 
   test('resumes scanning when the picker is cancelled', async () => {

@@ -1,16 +1,19 @@
 import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-/** The zoom value that magnifies about twice on most phones. */
+/**
+ * The zoom value that magnifies about twice on most phones. iOS magnifies by maximum ^ zoom and
+ * Android by maximum × zoom, and expo-camera does not report the maximum.
+ */
 const ZOOM_PER_DOUBLING = 0.18;
 /** Beyond this, digital zoom is too blurred to read a label. */
 const MAX_ZOOM = 0.6;
 
-/** A pinch sets the zoom and a double tap toggles it. */
-export function useZoomGesture() {
+/** `pinch` sets the zoom and `doubleTap` toggles it. */
+export function useZoomGestures() {
   const [zoom, setZoom] = useState(0);
 
-  const gesture = useMemo(() => {
+  const gestures = useMemo(() => {
     const pinch = Gesture.Pinch()
       .withTestId('camera-pinch')
       .runOnJS(true)
@@ -22,8 +25,8 @@ export function useZoomGesture() {
       .numberOfTaps(2)
       .runOnJS(true)
       .onStart(() => setZoom((currentZoom) => (currentZoom > 0 ? 0 : ZOOM_PER_DOUBLING)));
-    return Gesture.Race(pinch, doubleTap);
+    return { pinch, doubleTap };
   }, []);
 
-  return { zoom, gesture };
+  return { zoom, ...gestures };
 }
