@@ -11,7 +11,7 @@ import type {
 import type { operations, paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
-export const BATCH_TIMEOUT_MS = 45_000;
+const BATCH_TIMEOUT_MS = 45_000;
 export const MEDIA_TIMEOUT_MS = 120_000;
 
 export interface ApiClientOptions {

@@ -1,10 +1,6 @@
 import type { LabelInput } from '../database/inputSchemas';
-import { addMissingQrLabels, listLabels, saveLabel } from '../database/labelRepository';
-import { useRecordMutation, useRecordQuery } from './useRecords';
-
-export function useLabelsQuery() {
-  return useRecordQuery(['labels'], listLabels);
-}
+import { addMissingQrLabels, saveLabel } from '../database/labelRepository';
+import { useRecordMutation } from './useRecords';
 
 export function useSaveLabel() {
   return useRecordMutation(

@@ -1,4 +1,3 @@
-import { BATCH_TIMEOUT_MS } from '../../api/apiClient';
 import { hasErrorCode } from '../../api/apiError';
 import type { PullResponse } from '../../api/apiTypes';
 import { flagCleanRecords } from '../records/flagCleanRecords';
@@ -26,6 +25,23 @@ async function fetchNextPage(context: CycleContext): Promise<PullResponse> {
     await writeStoredState(context, { cursor: 0 });
     return fetchNextPage(context);
   }
+}
+
+/**
+ * The server read its clock between `requestedAt` and `receivedAt`. The stored offset changes only
+ * if it contradicts that, so a slow response or a suspended app does not distort it.
+ */
+async function updateServerOffset(
+  { executor }: SyncTransaction,
+  serverTime: number,
+  { requestedAt, receivedAt }: { requestedAt: number; receivedAt: number },
+) {
+  const { serverOffsetMs } = await selectStoredState(executor);
+  const minOffsetMs = serverTime - receivedAt;
+  const maxOffsetMs = serverTime - requestedAt;
+  await upsertStoredState(executor, {
+    serverOffsetMs: Math.max(minOffsetMs, Math.min(serverOffsetMs, maxOffsetMs)),
+  });
 }
 
 /** Returns false when the pull must continue from cursor 0. */
@@ -56,8 +72,6 @@ export async function pullChanges(context: CycleContext): Promise<PullResponse> 
     const requestedAt = context.getCurrentTime();
     const page = await fetchNextPage(context);
     const receivedAt = context.getCurrentTime();
-    // A call outlasts its timeout when the app is suspended, and `serverTime` is then outdated.
-    const isServerTimeCurrent = receivedAt - requestedAt <= BATCH_TIMEOUT_MS;
     completedCount += page.records.length;
 
     const isComplete = await runSyncTransaction(context, async (transaction) => {
@@ -66,8 +80,8 @@ export async function pullChanges(context: CycleContext): Promise<PullResponse> 
         cursor: page.cursor,
         purgedThrough: page.purgedThrough,
         lastPullAt: receivedAt,
-        ...(isServerTimeCurrent && { serverOffsetMs: page.serverTime - receivedAt }),
       });
+      await updateServerOffset(transaction, page.serverTime, { requestedAt, receivedAt });
       return !page.hasMore && finishPull(transaction, completedCount);
     });
     if (isComplete) return page;
