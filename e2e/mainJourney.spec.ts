@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { getCandidates, openScan, saveLabel, screenshotQrLabel } from './scanning/actions';
 import { openApp, reloadApp } from './support/app';
-import { pressButton } from './support/controls';
+import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const PHOTO_PATH = path.join(__dirname, '../dev/samples/photos/tent.jpg');
@@ -10,16 +10,14 @@ test('records a box, labels it, and finds it by its QR code after a restart', as
   page,
   camera,
 }) => {
-  const fillField = (name: string, text: string) =>
-    page.getByRole('textbox', { name, exact: true }).fill(text);
   await openApp(page);
 
   await test.step('create a Space and a Location', async () => {
     await pressButton(page, 'Create your first Space');
-    await fillField('Name', 'Maple Street');
+    await fillField(page, 'Name', 'Maple Street');
     await pressButton(page, 'Save');
     await pressButton(page, 'Add Location');
-    await fillField('Name', 'Garage');
+    await fillField(page, 'Name', 'Garage');
     await pressButton(page, 'Save');
   });
 
@@ -29,9 +27,9 @@ test('records a box, labels it, and finds it by its QR code after a restart', as
     await pressButton(page, 'Library');
     await (await fileChooser).setFiles(PHOTO_PATH);
     await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
-    await fillField('Name', 'Camping gear');
-    await fillField('Shelf', 'Rack B');
-    await fillField('Notes', 'Gas canister is empty.');
+    await fillField(page, 'Name', 'Camping gear');
+    await fillField(page, 'Shelf', 'Rack B');
+    await fillField(page, 'Notes', 'Gas canister is empty.');
     await pressButton(page, 'Save');
   });
 

@@ -3,16 +3,9 @@ import { FREE_SAMPLE } from '../dev/samples/home';
 import { getCandidates, openScan, openShowLabel, screenshotQrLabel } from './scanning/actions';
 import { renderTiltedIcon } from './scanning/labelImages';
 import { openApp } from './support/app';
-import { pressButton, pressButtons } from './support/controls';
+import { fillField, openTab, pressButton, pressButtons } from './support/controls';
 import { expect, test } from './support/test';
-import {
-  fillField,
-  openBox,
-  openTab,
-  saveContents,
-  signIn,
-  waitUntilUpToDate,
-} from './sync/actions';
+import { openBox, saveContents, signIn, waitUntilUpToDate } from './sync/actions';
 
 const SAMPLE_BOXES = FREE_SAMPLE[0].locations.flatMap((location) => location.boxes);
 

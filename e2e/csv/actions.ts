@@ -1,8 +1,8 @@
 import type { FileChooser, Page } from '@playwright/test';
-import { pressButton } from '../support/controls';
+import { openTab, pressButton } from '../support/controls';
 
 export async function openCsvScreen(page: Page, title: 'Export CSV' | 'Import CSV') {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await pressButton(page, title);
   await page.getByRole('heading', { name: title }).waitFor();
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/controls';
+import { fillField, openTab, pressButton } from '../support/controls';
 
 export async function openScan(page: Page) {
-  await page.getByRole('tab', { name: 'Scan' }).click();
+  await openTab(page, 'Scan');
 }
 
 /** Opens Show Label from the Boxes tab. */
@@ -35,7 +35,7 @@ export async function pickLibraryPhoto(page: Page, png: Buffer) {
 
 export async function submitTypedLabel(page: Page, text: string) {
   await pressButton(page, 'Type the label');
-  await page.getByRole('textbox', { name: 'Label text' }).fill(text);
+  await fillField(page, 'Label text', text);
   await pressButton(page, 'Find the box');
 }
 

@@ -7,11 +7,9 @@ import { EMAIL } from '../../test/sync/support/testCloud';
 import { createEnabledDevice, runCycles } from '../../test/sync/support/testDevice';
 import { UPLOAD } from '../../test/sync/support/testTransport';
 import { setDevOptions, type AppParameters } from '../support/app';
-import { pressButton, pressButtons } from '../support/controls';
+import { fillField, openTab, pressButton, pressButtons } from '../support/controls';
 import {
-  fillField,
   openBox,
-  openTab,
   saveContents,
   signIn,
   submitEmail,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/controls';
+import { openTab, pressButton } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
 async function navigateToPaywall(page: Page, settingsButtonName = 'Get Whichbox Pro') {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: settingsButtonName }).click();
   await page.getByText('Unlimited boxes and Spaces').waitFor();
 }

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { setDevOptions, type AppParameters } from '../support/app';
+import { openTab } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
 const HOME: AppParameters = { sample: 'home', entitlement: 'lifetime' };
 const FREE_HOME: AppParameters = { sample: 'free' };
 
 async function searchFor(page: Page, query: string) {
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await page.getByRole('searchbox').fill(query);
 }
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { EntitlementScenario } from '../../test/fakes/billing';
+import { openTab } from '../support/controls';
 import type { ScreenState } from './catalogue';
 
 function createProStatusState(
@@ -11,14 +12,14 @@ function createProStatusState(
     name,
     parameters: { entitlement },
     async reach({ page }) {
-      await page.getByRole('tab', { name: 'Settings' }).click();
+      await openTab(page, 'Settings');
       await page.getByText(statusText).waitFor();
     },
   };
 }
 
 async function pressRow(page: Page, name: string, expectedText: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
   await page.getByText(expectedText).waitFor();
 }

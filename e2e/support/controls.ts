@@ -8,3 +8,11 @@ export function pressButton(page: Page, name: string | RegExp) {
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await pressButton(page, name);
 }
+
+export function openTab(page: Page, name: 'Boxes' | 'Scan' | 'Search' | 'Settings') {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function fillField(page: Page, name: string, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}

@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
-import { pressButton, pressButtons } from '../support/controls';
+import { fillField, openTab, pressButton, pressButtons } from '../support/controls';
 
 interface Backend {
   readSignInCode(email: string): Promise<string>;
 }
 
 const FIRST_SYNC_TIMEOUT_MS = 90_000;
-
-export function openTab(page: Page, name: 'Boxes' | 'Settings') {
-  return page.getByRole('tab', { name }).click();
-}
-
-export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 export async function toggleSync(page: Page) {
   await openTab(page, 'Settings');

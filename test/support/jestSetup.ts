@@ -28,3 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // React Native loads modules lazily, so a first render may wait for a cold Babel cache.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The whole app runs on real timers and queries, so its state also changes between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
