@@ -22,9 +22,21 @@
       textarea {
         outline: none;
       }
-      /* react-native-web ignores thumbColor while a switch is on. */
+      /* Draws react-native-web's switch with the size and colours of a phone's. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(+ div + input[role='switch']) {
+        height: 100% !important;
+        border-radius: 16px !important;
+      }
       div:has(+ input[role='switch']) {
         background-color: white !important;
+        transform: translateX(5.5px) scale(1.35) !important;
+      }
+      div:has(+ input[role='switch']:checked) {
+        transform: translateX(-5.5px) scale(1.35) !important;
       }
     </style>
   </head>

@@ -6,7 +6,7 @@ import type { Theme } from '../theme/theme';
 import { useStyles, useTheme } from '../theme/ThemeProvider';
 
 // Android's BlurView is only translucent, so the overlay has to mask the content behind it.
-const OVERLAY_OPACITY = Platform.OS === 'android' ? 0.96 : 0.78;
+const OVERLAY_OPACITY = Platform.OS === 'android' ? 0.96 : 0.86;
 
 /** The blurred capsule behind the tab bar and floating toolbars. Children are laid out in a row. */
 export function FrostedPill({ style, children, ...viewProps }: ViewProps) {

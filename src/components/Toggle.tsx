@@ -1,4 +1,5 @@
 import { StyleSheet, Switch } from 'react-native';
+import { applyOpacity } from '../theme/palette';
 import { useTheme } from '../theme/ThemeProvider';
 
 interface Props {
@@ -17,7 +18,7 @@ export function Toggle({ label, isOn, onChange }: Props) {
       value={isOn}
       onValueChange={onChange}
       thumbColor={colors.onPrimary}
-      trackColor={{ true: colors.accent, false: colors.textMuted }}
+      trackColor={{ true: colors.accent, false: applyOpacity(colors.textMuted, 0.45) }}
       style={styles.toggle}
     />
   );

@@ -39,9 +39,11 @@ export function Welcome() {
           <AppText role="heading" variant={isShortScreen ? 'title' : 'display'} align="center">
             {t('boxes.welcome.title')}
           </AppText>
-          <AppText variant="bodySmall" color="textMuted" align="center">
-            {t('boxes.space.introduction')}
-          </AppText>
+          {!isShortScreen && (
+            <AppText variant="bodySmall" color="textMuted" align="center">
+              {t('boxes.space.introduction')}
+            </AppText>
+          )}
         </View>
         {FEATURES.map(({ key, icon, tone }) => (
           <View key={key} style={styles.feature}>
