@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { CameraNotice } from '../camera/CameraNotice';
 import { RecognizedTextRow } from './RecognizedTextRow';
 import { UnregisteredCodeNotice } from './UnregisteredCodeNotice';
@@ -19,6 +20,7 @@ export function ScanNotices({
   onEditText,
 }: Props) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const navigation = useNavigation();
 
   if (isUnregisteredCodeInView) return <UnregisteredCodeNotice />;
@@ -29,6 +31,7 @@ export function ScanNotices({
         icon="pricetag-outline"
         title={t('scan.noLabels.title')}
         message={t('scan.noLabels.message')}
+        isCompact={isShortScreen}
         onPress={() => navigation.navigate('Tabs', { screen: 'Boxes' })}
       />
     );
