@@ -171,6 +171,20 @@ test('ends with a camera failure after consecutive failed captures', async () =>
   expect(onCameraFailure).toHaveBeenCalledTimes(1);
 });
 
+test('resets the failure count after a successful capture', async () => {
+  const { takePicture } = fakes.camera;
+  let captureCount = 0;
+  fakes.camera.takePicture = () =>
+    captureCount++ % 2 === 0 ? Promise.reject(new Error('Capture failed')) : takePicture();
+  const { onCameraFailure } = startLoop();
+
+  await jest.advanceTimersByTimeAsync(
+    2 * MAX_CONSECUTIVE_CAPTURE_FAILURES * CAPTURE_RETRY_DELAY_MS,
+  );
+
+  expect(onCameraFailure).not.toHaveBeenCalled();
+});
+
 test('does not report the frame in progress when stopped', async () => {
   const { boxIdsByFrame, stopLoop } = startLoop();
   stopLoop();

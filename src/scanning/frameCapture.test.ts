@@ -15,6 +15,16 @@ function createSlowCapture(captureDurationMs) {
   };
 }
 
+test('crops the picture to the viewfinder', async () => {
+  const { camera, frameExtractor } = createScanningFakes();
+  const extractFrame = jest.spyOn(frameExtractor, 'extractFrame');
+
+  await createFrameCapture(frameExtractor, camera)(PREVIEW_GEOMETRY);
+
+  const [, getCropRect] = extractFrame.mock.lastCall;
+  expect(getCropRect({ width: 1080, height: 1920 })).toMatchObject({ width: 520, height: 520 });
+});
+
 test('starts a second capture only after the first has finished', async () => {
   const { captureFrame, takePicture } = createSlowCapture(100);
 

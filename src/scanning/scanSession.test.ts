@@ -54,6 +54,13 @@ test('ranks a QR code in the viewfinder above one that only the live scanner rep
   expect(listBoxIds(session)).toEqual(['aimedBox', 'qrBox']);
 });
 
+test('ranks the matches of a library photo and lists each box once', () => {
+  const candidates = [iconCandidate, textCandidate, qrCandidate, qrCandidate];
+  const session = reduceEvents({ type: 'photoScanned', result: { candidates } });
+
+  expect(listBoxIds(session)).toEqual(['qrBox', 'textBox', 'iconBox']);
+});
+
 test('lists every code that the live scanner reports', () => {
   const candidate = { ...qrCandidate, boxId: 'otherBox' };
   const session = reduceEvents(qrCodeMatched, { ...qrCodeMatched, candidate });

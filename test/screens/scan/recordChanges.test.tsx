@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteBoxes } from '../../../src/database/boxDeletion';
 import { saveLabel } from '../../../src/database/labelRepository';
 import { invalidateRecordQueries } from '../../../src/hooks/useRecords';
