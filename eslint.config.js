@@ -1,7 +1,7 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const jestPlugin = require('eslint-plugin-jest');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const PRODUCTION_FILES = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];

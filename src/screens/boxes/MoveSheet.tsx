@@ -12,11 +12,11 @@ import { moveInputSchema, type MoveInput } from '../../database/inputSchemas';
 import { useMoveBoxes } from '../../hooks/useBoxes';
 import { useLocationsQuery } from '../../hooks/useLocations';
 import { useSpacesQuery } from '../../hooks/useSpaces';
+import { useWriteRunner } from '../../hooks/useWriteRunner';
 import { spacing } from '../../theme/metrics';
+import { WriteErrorNotice } from '../WriteErrorNotice';
 import { LocationOptions } from './containers/LocationOptions';
 import { ShelfSuggestions } from './ShelfSuggestions';
-import { useWriteRunner } from '../../hooks/useWriteRunner';
-import { WriteErrorNotice } from '../WriteErrorNotice';
 
 interface Props {
   boxIds: string[];
