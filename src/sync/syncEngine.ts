@@ -47,7 +47,9 @@ function getStatus(state: StoredState, isCycleRunning: boolean): SyncState['stat
 }
 
 export function createSyncEngine(context: SyncContext): SyncEngine {
-  const mutex = new Mutex();
+  const cycleMutex = new Mutex();
+  // Each Pro status is compared with the stored result of the previous one.
+  const proStatusMutex = new Mutex();
   let abortController = new AbortController();
   let waitingCycle: Promise<CycleResult> | null = null;
   let isCycleRunning = false;
@@ -73,7 +75,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     abortController = new AbortController();
     waitingCycle = null;
     try {
-      return await mutex.runExclusive(operation);
+      return await cycleMutex.runExclusive(operation);
     } finally {
       context.onStateChanged?.();
     }
@@ -100,7 +102,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
     runCycle() {
       const { signal } = abortController;
-      waitingCycle ??= mutex.runExclusive(() => {
+      waitingCycle ??= cycleMutex.runExclusive(() => {
         waitingCycle = null;
         return runCycleIfEnabled(signal);
       });
@@ -114,11 +116,12 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     deleteAccount: () => runBetweenCycles(() => deleteAccount(context)),
     enableSync: (options) => runBetweenCycles(() => enableSync(context, options)),
     disableSync: () => runBetweenCycles(() => disableSync(context)),
-    async applyProStatus(isPro) {
-      // An unchanged status must not abort the running cycle.
-      if (!(await isProStatusOutdated(context, isPro))) return;
-      await runBetweenCycles(() => applyProStatus(context, isPro));
-    },
+    applyProStatus: (isPro) =>
+      proStatusMutex.runExclusive(async () => {
+        // An unchanged status must not abort the running cycle.
+        if (!(await isProStatusOutdated(context, isPro))) return;
+        await runBetweenCycles(() => applyProStatus(context, isPro));
+      }),
     deleteCloudCopy: () => runBetweenCycles(() => deleteCloudCopy(context)),
   };
 }

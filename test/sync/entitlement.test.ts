@@ -66,6 +66,14 @@ describe('a 403', () => {
   });
 });
 
+it('keeps sync on when a renewal is reported while the lapse is being stored', async () => {
+  const { engine } = (await createSyncedDevices()).phone;
+
+  await Promise.all([engine.applyProStatus(false), engine.applyProStatus(true)]);
+
+  expect(await engine.getState()).toMatchObject({ enabled: true, stopReason: null });
+});
+
 describe('Pro returning after 45 days', () => {
   it('merges what both devices did in the meantime', async () => {
     const { cloud, phone, tablet } = await createLapsedDevices();
