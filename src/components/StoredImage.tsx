@@ -23,6 +23,8 @@ export function StoredImage({ fileName, isZoomable, placeholder, style }: Props)
   // Holds the URI rather than a flag, because list rows are recycled for other files.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = fileName === null ? null : fileStorage.getUri(fileName);
+  // Sync clears the name of a missing file, then downloads the file under the same name.
+  if (uri === null && failedUri !== null) setFailedUri(null);
 
   return (
     <View style={[styles.frame, style]}>
