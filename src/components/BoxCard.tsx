@@ -8,7 +8,7 @@ interface Props extends ComponentProps<typeof Card> {
   box: BoxSummary;
   /** The lines of text beside the thumbnail. */
   children: ReactNode;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** The layout of a box in a list. */

@@ -6,11 +6,13 @@ import { useTheme } from '../theme/ThemeProvider';
 interface Props {
   edge: 'top' | 'bottom';
   height: number;
+  /** The part of `height`, from the edge, that stays at `maxOpacity`. */
+  solidHeight?: number;
   maxOpacity?: number;
 }
 
 /** Fades content into the background at one edge of its parent, behind a system bar. */
-export function EdgeFade({ edge, height, maxOpacity = 1 }: Props) {
+export function EdgeFade({ edge, height, solidHeight = 0, maxOpacity = 1 }: Props) {
   const { background } = useTheme().colors;
   const gradientId = useId();
   const edgeY = edge === 'top' ? 0 : 1;
@@ -19,8 +21,11 @@ export function EdgeFade({ edge, height, maxOpacity = 1 }: Props) {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={edgeY} x2={0} y2={1 - edgeY}>
-            <Stop offset={0} stopColor={background} stopOpacity={maxOpacity} />
-            <Stop offset={0.6} stopColor={background} stopOpacity={maxOpacity ** 2} />
+            <Stop
+              offset={solidHeight && solidHeight / height}
+              stopColor={background}
+              stopOpacity={maxOpacity}
+            />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -5,6 +5,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/ThemeProvider';
+import { FooterFade } from './FooterFade';
 
 const FOOTER_PADDING = 10;
 /** Space kept under the focused input for its error message. */
@@ -32,7 +33,7 @@ export function ScreenBody({ children, footer, contentStyle }: Props) {
         style={styles.scrollView}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: footer ? spacing.list : bottomInset },
+          { paddingBottom: footer ? spacing.card : bottomInset },
           contentStyle,
         ]}
       >
@@ -40,6 +41,7 @@ export function ScreenBody({ children, footer, contentStyle }: Props) {
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_PADDING }}>
+          <FooterFade />
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>
             <View
               style={styles.actions}

@@ -21,7 +21,9 @@ export function FloatingBar({ role, hasFade = true, children }: Props) {
 
   return (
     <>
-      {hasFade && <EdgeFade edge="bottom" height={bottom + TAB_BAR_HEIGHT / 2} />}
+      {hasFade && (
+        <EdgeFade edge="bottom" height={bottom + TAB_BAR_HEIGHT / 2} solidHeight={bottom} />
+      )}
       <FrostedPill {...roleProps} style={[styles.bar, { bottom }]}>
         {children}
       </FrostedPill>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { BoxCard } from '../../components/BoxCard';
@@ -8,9 +8,6 @@ import type { SearchField, SearchResult } from '../../database/search/searchResu
 import { HighlightedText } from './HighlightedText';
 
 const SNIPPET_FIELDS: SearchField[] = ['description', 'notes', 'labelText'];
-
-/** On a narrower screen, or with enlarged text, the badge moves under the text. */
-const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
 
 interface Props {
   result: SearchResult;
@@ -23,18 +20,9 @@ export function SearchResultCard({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
 
   const matchedSnippetFields = matchedFields.filter((field) => SNIPPET_FIELDS.includes(field));
   const isPathMatched = matchedFields.includes('location') || matchedFields.includes('shelf');
-  const badge = (
-    <Badge
-      label={t(`search.fields.${matchedFields[0]}`)}
-      tone="highlight"
-      style={isNarrow && styles.stackedBadge}
-    />
-  );
 
   function openBox() {
     Keyboard.dismiss();
@@ -43,7 +31,7 @@ export function SearchResultCard({
 
   // A line that holds a match wraps instead of truncating it away.
   return (
-    <BoxCard box={box} onPress={openBox} trailing={!isNarrow && badge}>
+    <BoxCard box={box} onPress={openBox}>
       <AppText variant="heading" numberOfLines={matchedFields.includes('name') ? undefined : 1}>
         <HighlightedText segments={segments.name} />
       </AppText>
@@ -57,21 +45,30 @@ export function SearchResultCard({
           <HighlightedText segments={segments.description} />
         </AppText>
       )}
-      <AppText variant="monoSmall" color="textMuted" numberOfLines={isPathMatched ? undefined : 2}>
-        <HighlightedText segments={segments.location} />
-        {' › '}
-        <HighlightedText segments={segments.shelf} />
-      </AppText>
-      {showsSpaceName && (
-        <AppText variant="monoSmall" color="accentText" numberOfLines={1}>
-          {box.spaceName}
-        </AppText>
-      )}
-      {isNarrow && badge}
+      <View style={styles.footer}>
+        <View style={styles.path}>
+          <AppText
+            variant="monoSmall"
+            color="textMuted"
+            numberOfLines={isPathMatched ? undefined : 2}
+          >
+            <HighlightedText segments={segments.location} />
+            {' › '}
+            <HighlightedText segments={segments.shelf} />
+          </AppText>
+          {showsSpaceName && (
+            <AppText variant="monoSmall" color="accentText" numberOfLines={1}>
+              {box.spaceName}
+            </AppText>
+          )}
+        </View>
+        <Badge label={t(`search.fields.${matchedFields[0]}`)} tone="highlight" />
+      </View>
     </BoxCard>
   );
 }
 
 const styles = StyleSheet.create({
-  stackedBadge: { alignSelf: 'flex-start', marginTop: 6 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2 },
+  path: { flex: 1 },
 });

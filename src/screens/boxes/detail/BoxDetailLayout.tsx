@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterFade } from '../../../components/FooterFade';
 import { Screen } from '../../../components/Screen';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { spacing } from '../../../theme/metrics';
@@ -58,6 +59,7 @@ export function BoxDetailLayout({ box, header, footer, children }: Props) {
         )}
         <View style={[styles.content, hasPhotos && styles.contentBelowPhotos]}>{children}</View>
       </Animated.ScrollView>
+      <FooterFade />
       <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
     </Screen>
   );
@@ -73,7 +75,12 @@ function createStyles({ colors }: Theme) {
       pointerEvents: 'box-none',
     },
     headerFill: { backgroundColor: colors.background, pointerEvents: 'none' },
-    content: { gap: spacing.card, paddingHorizontal: spacing.screen, paddingVertical: 6 },
+    content: {
+      gap: spacing.card,
+      paddingHorizontal: spacing.screen,
+      paddingTop: 6,
+      paddingBottom: spacing.card,
+    },
     contentBelowPhotos: { paddingTop: spacing.section },
     footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.list },
   });
