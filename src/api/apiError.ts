@@ -1,7 +1,7 @@
 import type { ServerErrorCode } from './apiTypes';
 
 /**
- * The server's codes, and three for a call without the server's answer: `unreachable` (connection
+ * The server's codes, and three for a call without a server response: `unreachable` (connection
  * failure or abort), `timeout`, and `unexpected_response` (an error page from a proxy).
  */
 export type ApiErrorCode = ServerErrorCode | 'unreachable' | 'timeout' | 'unexpected_response';

@@ -75,7 +75,6 @@ export const labelTextInputSchema = z.object({
     'common.validation.labelTextRequired',
   ),
 });
-export type LabelTextInput = z.infer<typeof labelTextInputSchema>;
 
 const visualLabelSchema = z.object({
   method: z.literal('visual'),

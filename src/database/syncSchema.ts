@@ -36,7 +36,7 @@ export const boxBaseVersions = sqliteTable('box_base_versions', {
   notes: text('notes').notNull(),
 });
 
-/** Box versions that were pushed without an answer, so that a pull recognises them as local. */
+/** Box versions that were pushed without a response, so that a pull recognises them as local. */
 export const unacknowledgedChanges = sqliteTable('unacknowledged_changes', {
   boxId: text('box_id').primaryKey(),
   changeId: text('change_id').notNull(),

@@ -63,7 +63,7 @@ async function runExchangeWithProof(context: CycleContext): Promise<CycleOutcome
     if (!hasErrorCode(error, 'pro_required')) throw error;
     const proof = await runWithTimeout(() => context.getPurchaseProof(), STORE_TIMEOUT_MS).catch(
       (cause) => {
-        // A store that does not answer is not a lapse of Pro.
+        // A store that does not respond is not a lapse of Pro.
         throw new ApiError('unreachable', { cause });
       },
     );

@@ -51,7 +51,7 @@ describe('exact matches', () => {
     ['???', 'Unsorted ???'],
     ['\u200etent', 'Tent'],
     ['کتابها', 'کتاب\u200cها'],
-  ])('answers %j with only %j', async (query, name) => {
+  ])('matches %j to only %j', async (query, name) => {
     await seedBox(context, { name });
 
     expect(await searchBoxes({ query })).toMatchObject({
@@ -141,7 +141,7 @@ describe('similar matches', () => {
     ['battery', 'Batteries'],
     ['wifi', 'Wi-Fi'],
     ['pasport?', 'Passports'],
-  ])('answers %j with %j highlighted', async (query, name) => {
+  ])('matches %j to a highlighted %j', async (query, name) => {
     await seedBox(context, { name });
 
     expect(await searchBoxes({ query })).toMatchObject({
@@ -224,7 +224,7 @@ describe('after a write', () => {
   });
 });
 
-it('answers the longest query with the most terms', async () => {
+it('accepts the longest query with the most terms', async () => {
   const terms = Array.from({ length: 50 }, (_, index) => String.fromCodePoint(0x4e00 + index));
   await seedBox(context, { name: terms.join('') });
 

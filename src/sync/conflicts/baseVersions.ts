@@ -6,7 +6,7 @@ import { boxBaseVersions, boxConflicts, unacknowledgedChanges } from '../../data
 
 type BoxRecord = RecordOfType<'box'>;
 
-/** Remembers which versions are about to be pushed, in case the response is lost. */
+/** Records which versions are about to be pushed, in case the response is lost. */
 export async function saveUnacknowledgedChanges(
   executor: QueryExecutor,
   records: BoxRecord[],
