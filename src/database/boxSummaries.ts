@@ -10,6 +10,9 @@ export const SPACE_ORDER = [spaces.createdAt, spaces.name, spaces.id];
 /** By Location, then naturally by name. The indexes yield a Space's boxes in this order. */
 export const BOX_ORDER = [locations.sortOrder, locations.id, boxes.sortKey, boxes.id];
 
+/** Keeps a batch of writes on adjacent pages. Ids are random, so their order would scatter it. */
+export const BOX_STORAGE_ORDER = sql`${boxes}.rowid`;
+
 export const LABEL_FIELDS = {
   boxId: labelReferences.id,
   method: labelReferences.method,

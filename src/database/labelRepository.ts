@@ -6,6 +6,7 @@ import type { LabelReference } from '../types/records';
 import { requireBox } from './boxQueries';
 import { markBoxEdited } from './boxRepository';
 import { LABEL_FIELDS } from './boxSummaries';
+import { BOX_STORAGE_ORDER } from './boxSummaries';
 import { isLive, isOneOf } from './conditions';
 import type { QueryExecutor } from './database';
 import { deriveLabelColumns } from './derivedColumns';
@@ -102,7 +103,8 @@ export function addMissingQrLabels(context: RepositoryContext, boxIds: string[])
     const unlabelledBoxes = await executor
       .select({ id: boxes.id, createdAt: boxes.createdAt })
       .from(boxes)
-      .where(and(isOneOf(boxes.id, boxIds), isLive(boxes), notExists(liveLabel)));
+      .where(and(isOneOf(boxes.id, boxIds), isLive(boxes), notExists(liveLabel)))
+      .orderBy(BOX_STORAGE_ORDER);
     const rows = unlabelledBoxes.map((box) => ({
       ...buildLabelColumns(box.id, { method: 'qr' }),
       ...stamp,

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
+import { BOX_STORAGE_ORDER } from '../../database/boxSummaries';
 import type { QueryExecutor } from '../../database/database';
 import {
   boxes,
@@ -25,7 +27,16 @@ function selectQueuedBoxIds(executor: QueryExecutor) {
     selectDirtyIds(executor, boxes),
     selectDirtyIds(executor, labelReferences),
     executor.select({ id: photos.boxId }).from(photos).where(isDirty(photos)),
-  );
+  ).as('queued_boxes');
+}
+
+function selectQueuedBoxIdsInStorageOrder(executor: QueryExecutor) {
+  const queuedBoxes = selectQueuedBoxIds(executor);
+  return executor
+    .select({ id: queuedBoxes.id })
+    .from(queuedBoxes)
+    .leftJoin(boxes, eq(boxes.id, queuedBoxes.id))
+    .orderBy(BOX_STORAGE_ORDER);
 }
 
 /** Returns parents before their children. */
@@ -35,13 +46,13 @@ export async function selectPushQueue(executor: QueryExecutor): Promise<QueueEnt
   return [
     ...toEntries('space', await selectDirtyIds(executor, spaces)),
     ...toEntries('location', await selectDirtyIds(executor, locations)),
-    ...toEntries('box', await selectQueuedBoxIds(executor)),
+    ...toEntries('box', await selectQueuedBoxIdsInStorageOrder(executor)),
   ];
 }
 
 export async function countQueueEntries(executor: QueryExecutor): Promise<number> {
   const spaceCount = await executor.$count(spaces, isDirty(spaces));
   const locationCount = await executor.$count(locations, isDirty(locations));
-  const boxCount = await executor.$count(selectQueuedBoxIds(executor).as('queued_boxes'));
+  const boxCount = await executor.$count(selectQueuedBoxIds(executor));
   return spaceCount + locationCount + boxCount;
 }
