@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { FloatingBar } from '../../../navigation/FloatingBar';
 import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { MoveSheet } from '../MoveSheet';
@@ -22,6 +24,7 @@ export function SelectionToolbar({ selection }: Props) {
   const confirmAndDelete = useBoxDeletion();
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false);
   const boxIds = [...selection.boxIds];
+  useBackButton(selection.exitSelection, useIsFocused());
 
   async function deleteSelection() {
     if (await confirmAndDelete(boxIds)) selection.exitSelection();

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { useHiddenTabBar } from '../../../navigation/useHiddenTabBar';
 import { useServices } from '../../../services/ServicesProvider';
 
@@ -21,7 +19,6 @@ export function useBoxSelection(): BoxSelection {
   const exitSelection = () => setBoxIds(null);
 
   useHiddenTabBar(isActive);
-  useBackButton(exitSelection, useIsFocused() && isActive);
 
   function toggleBox(boxId: string) {
     haptics.playFeedback('selection');
