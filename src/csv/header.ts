@@ -1,7 +1,7 @@
 import { IMPORT_FIELDS, type ImportField } from '../database/import/importRow';
 import { foldText } from '../database/search/foldText';
 import { CsvFileError } from './errors';
-import { HEADING_SYNONYMS } from './headingSynonyms';
+import { COMMON_VALUES, HEADING_SYNONYMS, ITEM_HEADINGS } from './headingSynonyms';
 
 export type ColumnIndexes = Partial<Record<ImportField, number>>;
 
@@ -12,22 +12,20 @@ function normalizeHeading(heading: string): string {
 const SYNONYM_BY_HEADING = new Map(
   IMPORT_FIELDS.flatMap((field) =>
     HEADING_SYNONYMS[field].flatMap((headings, rank) =>
-      headings.map((heading) => [normalizeHeading(heading), { field, rank }] as const),
+      headings.map((heading) => {
+        const isCommonValue = COMMON_VALUES.includes(heading);
+        const isItem = ITEM_HEADINGS.includes(heading);
+        return [normalizeHeading(heading), { field, rank, isCommonValue, isItem }] as const;
+      }),
     ),
   ),
 );
 
-function findKnownColumns(headings: string[]) {
+export function findKnownColumns(headings: string[]) {
   return headings.flatMap((heading, index) => {
     const synonym = SYNONYM_BY_HEADING.get(normalizeHeading(heading));
     return synonym ? [{ ...synonym, heading, index }] : [];
   });
-}
-
-/** Returns the count of distinct fields that `cells` name, or 0 without a name column. */
-export function scoreHeader(cells: string[]): number {
-  const fields = new Set(findKnownColumns(cells).map((column) => column.field));
-  return fields.has('name') ? fields.size : 0;
 }
 
 /** Gives each field its column of the highest priority. Throws `CsvFileError` for a tie. */

@@ -1,5 +1,17 @@
 import type { ImportField } from '../database/import/importRow';
 
+/** The description headings of a file that has one row for each item. */
+export const ITEM_HEADINGS = [
+  'item',
+  'item name',
+  'Gegenstand',
+  'Artikel',
+  'objeto',
+  'artículo',
+  'objet',
+  'article',
+];
+
 /**
  * The headings of each field in English, German, Spanish and French, as groups in descending
  * priority. Case, accents, spacing and punctuation are ignored.
@@ -62,10 +74,8 @@ export const HEADING_SYNONYMS: Record<ImportField, string[][]> = {
       'contenu',
     ],
     [
-      'items', 'item', 'what’s inside',
-      'Gegenstände', 'Artikel',
-      'objetos', 'artículos',
-      'objets', 'articles',
+      ...ITEM_HEADINGS,
+      'items', 'what’s inside', 'Gegenstände', 'objetos', 'artículos', 'objets', 'articles',
     ],
   ],
   notes: [
@@ -78,3 +88,12 @@ export const HEADING_SYNONYMS: Record<ImportField, string[][]> = {
     ],
   ],
 };
+
+/** The synonyms that are also common as a title or as a cell value, such as "No" under "Fragile". */
+// prettier-ignore
+export const COMMON_VALUES = [
+  'box', 'carton', 'container', 'tote', 'title', 'no', 'home', 'house', 'shelf', 'rack', 'notes',
+  'Kiste', 'Karton', 'Umzugskarton', 'Titel', 'Haus', 'Wohnung', 'Regal', 'Notizen',
+  'caja', 'título', 'casa', 'estante', 'estantería', 'notas',
+  'boîte', 'caisse', 'titre', 'maison', 'étagère',
+];

@@ -8,12 +8,15 @@ import {
   IMPORT_FIELDS,
   importFieldsSchema,
   type ImportField,
+  type ImportFields,
   type ImportRow,
 } from '../database/import/importRow';
 import { runInBatches, type ProgressListener } from '../utils/runInBatches';
 import { decodeText } from './decodeText';
+import { CsvFileError } from './errors';
 import { unescapeFormula } from './formulaEscape';
-import { mapColumns, type ColumnIndexes } from './header';
+import { findKnownColumns, mapColumns, type ColumnIndexes } from './header';
+import { mergeItemRows } from './mergeItemRows';
 import type { TableRow } from './parseRows';
 import { parseTable, type Table } from './parseTable';
 
@@ -44,6 +47,8 @@ export interface IgnoredColumn {
 export interface ParsedBoxes {
   rows: ImportRow[];
   invalidRows: InvalidRow[];
+  /** The count of rows that were merged into an earlier row of the same box. */
+  mergedRowCount: number;
   ignoredColumns: IgnoredColumn[];
   headerRowNumber: number;
   /** Whether text above the header was skipped. */
@@ -72,31 +77,43 @@ function isRepeatedHeader({ cells }: TableRow, header: TableRow): boolean {
   return header.cells.length > 1 && header.cells.every((cell, index) => cell === cells[index]);
 }
 
-function validateRow(
-  { rowNumber, cells }: TableRow,
-  header: TableRow,
-  columnIndexes: ColumnIndexes,
-): ImportRow | InvalidRow {
-  // An unquoted delimiter has shifted the cells, so none can be assigned to its column.
-  if (cells.slice(header.cells.length).some((cell) => cell !== '')) {
-    return { rowNumber, problems: [{ code: 'extraCells' }] };
-  }
+/** An unquoted delimiter shifts the cells, so that none can be assigned to its column. */
+function hasExtraCells({ cells }: TableRow, header: TableRow): boolean {
+  return cells.slice(header.cells.length).some((cell) => cell !== '');
+}
 
-  function readCell(field: ImportField) {
+function readRow({ rowNumber, cells }: TableRow, columnIndexes: ColumnIndexes): ImportRow {
+  const entries = IMPORT_FIELDS.map((field) => {
     const index = columnIndexes[field];
-    return index === undefined ? '' : unescapeFormula(cells[index] ?? '');
-  }
-  const { data, error } = importFieldsSchema.safeParse(
-    Object.fromEntries(IMPORT_FIELDS.map((field) => [field, readCell(field)])),
-  );
+    return [field, index === undefined ? '' : unescapeFormula(cells[index] ?? '')];
+  });
+  return { rowNumber, ...(Object.fromEntries(entries) as ImportFields) };
+}
+
+function validateRow(row: ImportRow): ImportRow | InvalidRow {
+  const { rowNumber } = row;
+  const { data, error } = importFieldsSchema.safeParse(row);
   if (!error) return { rowNumber, ...data };
 
   const problems = error.issues.map(({ path }): RowProblem => {
     const field = path[0] as ImportField;
-    if (readCell(field) === '') return { code: 'missingName' };
+    if (row[field] === '') return { code: 'missingName' };
     return { code: 'tooLong', field, maxLength: MAX_LENGTHS[field] };
   });
   return { rowNumber, problems };
+}
+
+/** Returns one row for each box. */
+function listBoxRows(rows: ImportRow[], header: TableRow): ImportRow[] {
+  const columns = findKnownColumns(header.cells);
+  const isExport = header.cells.includes('labelMethod');
+  const hasDescription = columns.some((column) => column.field === 'description');
+  // An ignored column such as "Box number" may distinguish boxes of one name.
+  const hasSecondName = columns.filter((column) => column.field === 'name').length > 1;
+  if (isExport || !hasDescription || hasSecondName) return rows;
+
+  const hasItemColumn = columns.some((column) => column.isItem);
+  return mergeItemRows(rows, hasItemColumn);
 }
 
 /** Reads the boxes of a CSV file. Rejects with `CsvFileError` when the whole file is unusable. */
@@ -107,19 +124,35 @@ export async function parseBoxes(
   const table = parseTable(decodeText(bytes));
   const { header, hasTitle } = table;
   const columnIndexes = mapColumns(header.cells);
-  const rows: ImportRow[] = [];
-  const invalidRows: InvalidRow[] = [];
+  if (columnIndexes.name === undefined) throw new CsvFileError({ code: 'noNameColumn' });
 
-  function validateBatch(batch: TableRow[]) {
-    for (const tableRow of batch) {
-      if (isRepeatedHeader(tableRow, header)) continue;
-      const row = validateRow(tableRow, header, columnIndexes);
+  const fileRows: ImportRow[] = [];
+  const invalidRows: InvalidRow[] = [];
+  for (const tableRow of table.rows) {
+    if (isRepeatedHeader(tableRow, header)) continue;
+    if (hasExtraCells(tableRow, header)) {
+      invalidRows.push({ rowNumber: tableRow.rowNumber, problems: [{ code: 'extraCells' }] });
+    } else {
+      fileRows.push(readRow(tableRow, columnIndexes));
+    }
+  }
+
+  const boxRows = listBoxRows(fileRows, header);
+  const rows: ImportRow[] = [];
+  function validateBatch(batch: ImportRow[]) {
+    for (const row of batch.map(validateRow)) {
       if ('problems' in row) invalidRows.push(row);
       else rows.push(row);
     }
   }
-  await runInBatches(table.rows, validateBatch, onProgress);
+  await runInBatches(boxRows, validateBatch, onProgress);
 
-  const ignoredColumns = listIgnoredColumns(table, columnIndexes);
-  return { rows, invalidRows, ignoredColumns, headerRowNumber: header.rowNumber, hasTitle };
+  return {
+    rows,
+    invalidRows: invalidRows.sort((left, right) => left.rowNumber - right.rowNumber),
+    mergedRowCount: fileRows.length - boxRows.length,
+    ignoredColumns: listIgnoredColumns(table, columnIndexes),
+    headerRowNumber: header.rowNumber,
+    hasTitle,
+  };
 }

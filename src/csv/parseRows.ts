@@ -12,11 +12,17 @@ interface ParsedRows {
   malformedRowNumber: number | null;
 }
 
+/** The repetition is bounded because each one takes a backtracking stack entry. */
+const QUOTED_CELL = '"[^"]*(?:""[^"]*){0,5000}"';
+
 /** Papa Parse reads a quote as text when a space precedes it, as in `Tools, "Saw, drill"`. */
 function trimAroundQuotedCells(text: string, delimiter: string): string {
-  const quotedCell = '"[^"]*(?:""[^"]*)*"';
-  const pattern = new RegExp(`(^|[${delimiter}]) *(${quotedCell}) *(?=[${delimiter}]|$)`, 'gm');
-  return text.replace(pattern, '$1$2');
+  const separator = `[${delimiter}\n]`;
+  const space = `[^\\S${delimiter}\n]`;
+  const dittoMark = `"${space}*${separator}`;
+  const cellStart = `(^|${separator})(?:${space}+(?!${dittoMark}))?`;
+  const cellEnd = `${space}*(?=${separator}|$)`;
+  return text.replace(new RegExp(`${cellStart}(${QUOTED_CELL})${cellEnd}`, 'g'), '$1$2');
 }
 
 /** Returns up to `maxRowCount` non-empty rows with trimmed cells. `text` has LF line endings. */

@@ -29,3 +29,7 @@ export interface ImportRow extends ImportFields {
 export function normalizeForComparison(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim().toLowerCase();
 }
+
+export function buildComparisonKey(values: ImportFields, fields: ImportField[]): string {
+  return normalizeForComparison(fields.map((field) => values[field]).join('\0'));
+}

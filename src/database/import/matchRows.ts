@@ -1,6 +1,8 @@
+import { groupByKey } from '../../utils/groupByKey';
+import { findMaximumMatching } from './findMaximumMatching';
 import {
-  DESTINATION_FIELDS,
-  normalizeForComparison,
+  buildComparisonKey,
+  IMPORT_FIELDS,
   type ImportField,
   type ImportFields,
   type ImportRow,
@@ -11,47 +13,64 @@ const CONTENT_FIELDS = ['name', 'description', 'notes'] as const;
 export interface RowMatches {
   newRows: ImportRow[];
   existingRows: ImportRow[];
-  /** The count of new rows that share their name with a stored box. */
+  /** The count of new rows that share their name with a stored box or an earlier new row. */
   duplicateNameCount: number;
 }
 
-function buildKey(values: ImportFields, fields: ImportField[]): string {
-  return normalizeForComparison(fields.map((field) => values[field]).join('\0'));
+function listFilledFields(row: ImportRow): ImportField[] {
+  return IMPORT_FIELDS.filter((field) => row[field] !== '');
 }
 
-function countByKey(storedBoxes: ImportFields[], fields: ImportField[]): Map<string, number> {
-  const countsByKey = new Map<string, number>();
-  for (const box of storedBoxes) {
-    const key = buildKey(box, fields);
-    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
-  }
-  return countsByKey;
+/** A name with a description or notes identifies a box in any Location. A name alone does not. */
+function listIdentifyingFields(row: ImportRow): ImportField[] {
+  const contentFields = CONTENT_FIELDS.filter((field) => row[field] !== '');
+  return contentFields.length > 1 ? contentFields : listFilledFields(row);
+}
+
+/** Returns a function that finds the boxes equal to a row in `fields`. */
+function createBoxLookup(boxes: ImportFields[]) {
+  const indexesByFieldList: Record<string, Map<string, ImportFields[]>> = {};
+
+  return function findBoxes(row: ImportRow, fields: ImportField[]): ImportFields[] {
+    const buildKey = (values: ImportFields) => buildComparisonKey(values, fields);
+    const index = (indexesByFieldList[fields.join()] ??= groupByKey(boxes, buildKey));
+    return index.get(buildKey(row)) ?? [];
+  };
 }
 
 /**
- * A row exists when a stored box has its name, description and notes, and each destination field
- * that the row fills in. The result is therefore independent of the default destination.
- * Identical rows are counted: three of them against two stored boxes give one new row.
+ * Pairs rows with stored boxes, one to one. An empty field of a row matches any value, so the
+ * result is independent of the default destination and of text that was added to a box later.
  */
 export function matchRows(rows: ImportRow[], storedBoxes: ImportFields[]): RowMatches {
-  const countsByFieldList: Record<string, Map<string, number>> = {};
-  const newRows: ImportRow[] = [];
-  const existingRows: ImportRow[] = [];
+  const findBoxes = createBoxLookup(storedBoxes);
+  const hasStoredName = (row: ImportRow) => findBoxes(row, ['name']).length > 0;
 
-  for (const row of rows) {
-    const fields = [...CONTENT_FIELDS, ...DESTINATION_FIELDS.filter((field) => row[field] !== '')];
-    const unmatchedCounts = (countsByFieldList[fields.join()] ??= countByKey(storedBoxes, fields));
-    const key = buildKey(row, fields);
-    const unmatchedCount = unmatchedCounts.get(key) ?? 0;
-    if (unmatchedCount === 0) {
-      newRows.push(row);
-    } else {
-      existingRows.push(row);
-      unmatchedCounts.set(key, unmatchedCount - 1);
-    }
+  // Of the rows that match one box, an unmoved row takes precedence, then the most complete one.
+  const candidateRows = rows
+    .filter(hasStoredName)
+    .sort(
+      (left, right) =>
+        listFilledFields(right).length - listFilledFields(left).length ||
+        left.rowNumber - right.rowNumber,
+    );
+  let matchedRows = findMaximumMatching(candidateRows, (row) =>
+    findBoxes(row, listFilledFields(row)),
+  );
+  if (matchedRows.size < candidateRows.length) {
+    const unmovedRowsFirst = [...new Set([...matchedRows, ...candidateRows])];
+    matchedRows = findMaximumMatching(unmovedRowsFirst, (row) =>
+      findBoxes(row, listIdentifyingFields(row)),
+    );
   }
 
-  const storedNames = countByKey(storedBoxes, ['name']);
-  const duplicateNameRows = newRows.filter((row) => storedNames.has(buildKey(row, ['name'])));
-  return { newRows, existingRows, duplicateNameCount: duplicateNameRows.length };
+  const newRows = rows.filter((row) => !matchedRows.has(row));
+  const newNames = new Set(
+    newRows.filter((row) => !hasStoredName(row)).map((row) => buildComparisonKey(row, ['name'])),
+  );
+  return {
+    newRows,
+    existingRows: rows.filter((row) => matchedRows.has(row)),
+    duplicateNameCount: newRows.length - newNames.size,
+  };
 }

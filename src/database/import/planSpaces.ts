@@ -1,3 +1,4 @@
+import { groupByKey } from '../../utils/groupByKey';
 import { normalizeForComparison, type Destination, type ImportRow } from './importRow';
 
 /** The visible Spaces and Locations, in display order. */
@@ -20,26 +21,15 @@ export interface PlannedSpace {
   locations: PlannedLocation[];
 }
 
-/** Groups `items` by normalised name, in order of first appearance. */
-function groupByName<Item>(items: Item[], getName: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = normalizeForComparison(getName(item));
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** Groups `rows` by name, and pairs each group with the first stored record of that name. */
 function assignRows(
   rows: ImportRow[],
   getName: (row: ImportRow) => string,
   storedRecords: { id: string; name: string }[],
 ) {
-  const recordsByName = groupByName(storedRecords, (record) => record.name);
-  return [...groupByName(rows, getName)].map(([key, group]) => {
+  const recordsByName = groupByKey(storedRecords, ({ name }) => normalizeForComparison(name));
+  const rowsByName = groupByKey(rows, (row) => normalizeForComparison(getName(row)));
+  return [...rowsByName].map(([key, group]) => {
     const record = recordsByName.get(key)?.[0];
     return { storedId: record?.id, name: record?.name ?? getName(group[0]), rows: group };
   });

@@ -34,7 +34,7 @@ interface Props {
 /** Shows what the import would do, and runs it on confirmation. */
 export function ImportForm({ csvDocument, preview, onChooseFile, onImported }: Props) {
   const { t } = useTranslation();
-  const { fileName, rows, invalidRows } = csvDocument;
+  const { fileName, rows, invalidRows, mergedRowCount } = csvDocument;
   const { newRows, existingRows, duplicateNameCount, containers } = preview;
   const showToast = useToast();
   const { requirePro } = useProGate();
@@ -76,7 +76,7 @@ export function ImportForm({ csvDocument, preview, onChooseFile, onImported }: P
     <ScreenBody footer={footer}>
       <FileCard
         fileName={fileName}
-        rowCount={rows.length + invalidRows.length}
+        rowCount={rows.length + invalidRows.length + mergedRowCount}
         onChange={isPending ? undefined : onChooseFile}
       />
       <RowCounts

@@ -7,10 +7,10 @@ interface Props {
   duplicateNameCount: number;
 }
 
-/** States what the import omits, and where it may add a box that the user already has. */
+/** States what the import merges or omits, and where it may add a box that the user already has. */
 export function PreviewNotices({ parsedBoxes, duplicateNameCount }: Props) {
   const { t } = useTranslation();
-  const { ignoredColumns, hasTitle, headerRowNumber } = parsedBoxes;
+  const { ignoredColumns, hasTitle, headerRowNumber, mergedRowCount } = parsedBoxes;
   const columns = ignoredColumns
     .map(({ heading, letter }) => heading || t('csv.preview.unnamedColumn', { letter }))
     .join(', ');
@@ -22,6 +22,13 @@ export function PreviewNotices({ parsedBoxes, duplicateNameCount }: Props) {
 
   return (
     <>
+      {mergedRowCount > 0 && (
+        <Notice
+          tone="accent"
+          icon="git-merge-outline"
+          message={t('csv.preview.mergedRows', { count: mergedRowCount })}
+        />
+      )}
       {duplicateNameCount > 0 && (
         <Notice
           tone="highlight"

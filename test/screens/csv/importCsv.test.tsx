@@ -39,11 +39,23 @@ describe('preview', () => {
     expect(await listBoxSummaries(context, {})).toHaveLength(1);
   });
 
-  it('names what is not imported', async () => {
+  it('lists the ignored columns', async () => {
     await chooseFile('Box,Weight,Value\nSkis,4,200\n');
 
     expect(await screen.findByText(/Columns not imported: Weight, Value\./)).toBeVisible();
+  });
+
+  it('states that a CSV carries no photos or labels', async () => {
+    await chooseFile(COMPLETE_FILE);
+    await screen.findByRole('button', { name: 'Import 1 box' });
+
     expect(screen.getByText(/A CSV carries no photos or labels/)).toBeVisible();
+  });
+
+  it('counts the item rows that it merges', async () => {
+    await chooseFile('Box,Item\nKitchen,Pans\nKitchen,Mugs\nKitchen,Kettle\n');
+
+    expect(await screen.findByText(/^2 rows list more contents/)).toBeVisible();
   });
 
   it('offers no import when every row exists', async () => {
