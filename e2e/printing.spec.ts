@@ -121,7 +121,7 @@ for (const sheetId of SHEET_IDS) {
           sheetId,
           regions[index % regions.length],
         );
-        // The icon fills 40% of the frame, so the frame takes in the text beside it too.
+        // The icon fills 40% of the frame, so the frame includes the text beside it too.
         const side = size / 0.4;
         const frame = {
           left: centerX - side / 2,

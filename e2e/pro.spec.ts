@@ -2,7 +2,7 @@ import { openApp, reloadApp, setDevOptions } from './support/app';
 import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
-test('a purchase lifts the box limit, also after a restart with the store unreachable', async ({
+test('a purchase removes the box limit, also after a restart with the store unreachable', async ({
   page,
 }) => {
   await openApp(page, { sample: 'free' });

@@ -1,4 +1,4 @@
-/** Renders the pictures of the sample home: a Fluent Emoji on a pastel ground. */
+/** Renders the pictures of the sample home: a Fluent Emoji on a pastel background. */
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import sharp from 'sharp';
 import { HOME_SAMPLE } from '../dev/samples/home';

@@ -15,7 +15,7 @@ async function startWorker(): Promise<Worker> {
   return worker;
 }
 
-/** Stands in for ML Kit with tesseract.js, which loads on first use. */
+/** Replaces ML Kit with tesseract.js, which loads on first use. */
 export function createBrowserTextRecognizer(): TextRecognizer {
   let workerPromise: Promise<Worker> | undefined;
 

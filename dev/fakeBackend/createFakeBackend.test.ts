@@ -15,7 +15,7 @@ function createDelayedBackend() {
   return backend;
 }
 
-it('answers after the delay', async () => {
+it('responds after the delay', async () => {
   const onResponse = jest.fn();
   createDelayedBackend().fetch(HEALTH_URL).then(onResponse);
 

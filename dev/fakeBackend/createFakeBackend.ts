@@ -18,10 +18,10 @@ export type FakeBackendFault = (typeof FAKE_BACKEND_FAULTS)[number];
 export type FakeBackendOptions = AccountStoreOptions & RouteOptions;
 
 export interface FakeBackend {
-  /** Answers the routes of server/openapi.json for any origin. */
+  /** Serves the routes of server/openapi.json for any origin. */
   fetch: typeof fetch;
   /**
-   * `unauthorized` answers 401 on the routes that need a session, `forbidden` answers 403 on those
+   * `unauthorized` returns 401 on the routes that need a session, `forbidden` returns 403 on those
    * that need Pro, and `storageFull` refuses new records and media.
    */
   setFault(fault: FakeBackendFault): void;

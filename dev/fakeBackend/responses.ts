@@ -19,7 +19,7 @@ const STATUS_BY_ERROR_CODE = {
 
 export type FakeErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-/** Thrown by a route handler to answer with an error response. */
+/** Thrown by a route handler to send an error response. */
 export class HttpError extends Error {
   readonly code: FakeErrorCode;
 

@@ -2,7 +2,7 @@ import type { BoxFields } from '../../src/database/inputSchemas';
 import { HOME_SAMPLE } from './home';
 
 const BOXES_PER_LOCATION = 200;
-const ROOM_NAMES = ['Garage', 'Attic', 'Basement', 'Shed', 'Loft'];
+const LOCATION_NAMES = ['Garage', 'Attic', 'Basement', 'Shed', 'Loft'];
 const TEMPLATE_BOXES = HOME_SAMPLE.flatMap((space) => space.locations).flatMap(
   (location) => location.boxes,
 );
@@ -11,7 +11,7 @@ export function generateLocationNames(boxCount: number): string[] {
   return Array.from(
     { length: Math.ceil(boxCount / BOXES_PER_LOCATION) },
     (_, index) =>
-      `${ROOM_NAMES[index % ROOM_NAMES.length]} ${Math.floor(index / ROOM_NAMES.length) + 1}`,
+      `${LOCATION_NAMES[index % LOCATION_NAMES.length]} ${Math.floor(index / LOCATION_NAMES.length) + 1}`,
   );
 }
 

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 import { setDevOptions } from '../support/app';
 import { pressButton, pressButtons } from '../support/controls';
 import type { ScreenState } from './catalogue';
-
-const PRO = { sample: 'free', entitlement: 'lifetime' } as const;
-const HOME = { sample: 'home', entitlement: 'lifetime' } as const;
-const LONGEST = { sample: 'longest', entitlement: 'lifetime' } as const;
+import { PRO_FIVE_BOXES, PRO_HOME, PRO_LONGEST } from './parameters';
 
 function openTextLabelledBox(page: Page) {
   return page
@@ -15,10 +12,10 @@ function openTextLabelledBox(page: Page) {
 }
 
 export const states: ScreenState[] = [
-  { name: 'new', parameters: PRO, reach: ({ page }) => pressButton(page, 'Add Box') },
+  { name: 'new', parameters: PRO_FIVE_BOXES, reach: ({ page }) => pressButton(page, 'Add Box') },
   {
     name: 'new-invalid',
-    parameters: { ...PRO, photoLibrary: 'denied' },
+    parameters: { ...PRO_FIVE_BOXES, photoLibrary: 'denied' },
     reach: ({ page }) => pressButtons(page, 'Add Box', 'Save'),
   },
   {
@@ -28,7 +25,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'new-another',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await pressButtons(page, 'Options for Garage', 'Add a box here', 'Under the bench');
       await page.getByLabel('Name').fill('Kitchen 3');
@@ -38,12 +35,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'edit',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, /^Camping gear/, 'Edit'),
   },
   {
     name: 'edit-five-photos',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await page.getByRole('radio', { name: 'Basement' }).click();
       await pressButtons(page, /^Power tools/, 'Edit');
@@ -51,7 +48,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'edit-save-failed',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await pressButtons(page, /^Camping gear/, 'Edit', 'Under the bench');
       await setDevOptions(page, { storage: 'full' });
@@ -61,35 +58,43 @@ export const states: ScreenState[] = [
   },
   {
     name: 'edit-discard',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, /^Camping gear/, 'Edit', 'Under the bench', 'Close'),
   },
   {
     name: 'edit-longest',
-    parameters: LONGEST,
+    parameters: PRO_LONGEST,
     async reach({ page }) {
       await openTextLabelledBox(page);
       await pressButton(page, 'Edit');
     },
   },
-  { name: 'detail', parameters: PRO, reach: ({ page }) => pressButton(page, /^Camping gear/) },
+  {
+    name: 'detail',
+    parameters: PRO_FIVE_BOXES,
+    reach: ({ page }) => pressButton(page, /^Camping gear/),
+  },
   {
     name: 'detail-minimal',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await page.getByRole('radio', { name: 'Basement' }).click();
       await pressButton(page, /^Jam jars/);
     },
   },
-  { name: 'detail-longest', parameters: LONGEST, reach: ({ page }) => openTextLabelledBox(page) },
+  {
+    name: 'detail-longest',
+    parameters: PRO_LONGEST,
+    reach: ({ page }) => openTextLabelledBox(page),
+  },
   {
     name: 'detail-delete',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, /^Cables/, 'Delete box'),
   },
   {
     name: 'photo-viewer',
-    parameters: PRO,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, /^Camping gear/, 'Photo 1 of 3'),
   },
 ];

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 import { setDevOptions } from '../support/app';
 import { pressButton, pressButtons } from '../support/controls';
 import type { ScreenState } from './catalogue';
-
-const FREE = { sample: 'free' } as const;
-const HOME = { sample: 'home', entitlement: 'lifetime' } as const;
-const LONGEST = { sample: 'longest', entitlement: 'lifetime' } as const;
+import { FREE_FIVE_BOXES, PRO_HOME, PRO_LONGEST } from './parameters';
 
 async function selectTwoBoxes(page: Page) {
   await pressButton(page, 'Select boxes');
@@ -26,20 +23,24 @@ export const states: ScreenState[] = [
       await page.getByText('No boxes yet').waitFor();
     },
   },
-  { name: 'list', parameters: HOME, reach: ({ page }) => page.getByText('Camping gear').waitFor() },
+  {
+    name: 'list',
+    parameters: PRO_HOME,
+    reach: ({ page }) => page.getByText('Camping gear').waitFor(),
+  },
   {
     name: 'list-free',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     reach: ({ page }) => page.getByText('Camping gear').waitFor(),
   },
   {
     name: 'list-longest',
-    parameters: LONGEST,
+    parameters: PRO_LONGEST,
     reach: ({ page }) => page.getByRole('heading').first().waitFor(),
   },
   {
     name: 'list-loading',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     async reach({ page }) {
       await page.getByText('Camping gear').waitFor();
       await setDevOptions(page, { storage: 'unresponsive' });
@@ -48,7 +49,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'list-error',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     async reach({ page }) {
       await page.getByText('Camping gear').waitFor();
       await setDevOptions(page, { storage: 'unreadable' });
@@ -63,12 +64,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'space-picker',
-    parameters: HOME,
+    parameters: PRO_HOME,
     reach: ({ page }) => pressButton(page, /switch Space/),
   },
   {
     name: 'empty-location',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await pressButton(page, /switch Space/);
       await page.getByRole('radio', { name: 'Storage unit' }).click();
@@ -77,28 +78,28 @@ export const states: ScreenState[] = [
   },
   {
     name: 'delete-space',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, /switch Space/, 'Edit Space', 'Delete Space'),
   },
   {
     name: 'location-options',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     reach: ({ page }) => pressButton(page, 'Options for Garage'),
   },
   {
     name: 'new-location',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     reach: ({ page }) => pressButton(page, 'Add Location'),
   },
   {
     name: 'edit-location',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     reach: ({ page }) => pressButtons(page, 'Options for Garage', 'Edit Location'),
   },
-  { name: 'selection', parameters: HOME, reach: ({ page }) => selectTwoBoxes(page) },
+  { name: 'selection', parameters: PRO_HOME, reach: ({ page }) => selectTwoBoxes(page) },
   {
     name: 'move-location',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await selectTwoBoxes(page);
       await pressButton(page, 'Move');
@@ -106,7 +107,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'move-shelf',
-    parameters: FREE,
+    parameters: FREE_FIVE_BOXES,
     async reach({ page }) {
       await selectTwoBoxes(page);
       await pressButton(page, 'Move');

@@ -3,9 +3,7 @@ import { buildCsvFile, chooseImportFile, openCsvScreen } from '../csv/actions';
 import { setDevOptions } from '../support/app';
 import { pressButton } from '../support/controls';
 import type { ScreenState } from './catalogue';
-
-const EMPTY = { entitlement: 'lifetime' } as const;
-const FEW_BOXES = { sample: 'free', entitlement: 'lifetime' } as const;
+import { PRO_EMPTY, PRO_FIVE_BOXES, PRO_HOME } from './parameters';
 
 const MIXED_FILE = `Box,Room,Shelf,Contents,Weight
 Kitchen 1,Garage,Rack A,"Pans, mugs, kettle",9
@@ -28,7 +26,7 @@ async function openPreview(page: Page, contents: string, fileName?: string) {
 function buildExportState(name: string, storage: 'full' | 'unresponsive'): ScreenState {
   return {
     name,
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openCsvScreen(page, 'Export CSV');
       await setDevOptions(page, { storage });
@@ -41,7 +39,7 @@ function buildExportState(name: string, storage: 'full' | 'unresponsive'): Scree
 function buildWriteState(name: string, storage: 'full' | 'unresponsive'): ScreenState {
   return {
     name,
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openPreview(page, MIXED_FILE);
       await setDevOptions(page, { storage });
@@ -55,7 +53,7 @@ function buildWriteState(name: string, storage: 'full' | 'unresponsive'): Screen
 function buildProblemState(name: string, file: ReturnType<typeof buildCsvFile>): ScreenState {
   return {
     name,
-    parameters: EMPTY,
+    parameters: PRO_EMPTY,
     async reach({ page }) {
       await chooseImportFile(page, file);
       await page.getByRole('button', { name: 'Choose another file' }).waitFor();
@@ -66,20 +64,20 @@ function buildProblemState(name: string, file: ReturnType<typeof buildCsvFile>):
 export const states: ScreenState[] = [
   {
     name: 'export',
-    parameters: { sample: 'home', entitlement: 'lifetime' },
+    parameters: PRO_HOME,
     reach: ({ page }) => openCsvScreen(page, 'Export CSV'),
   },
   {
     name: 'export-empty',
-    parameters: EMPTY,
+    parameters: PRO_EMPTY,
     reach: ({ page }) => openCsvScreen(page, 'Export CSV'),
   },
   buildExportState('export-progress', 'unresponsive'),
   buildExportState('export-error', 'full'),
-  { name: 'import', parameters: EMPTY, reach: ({ page }) => openCsvScreen(page, 'Import CSV') },
+  { name: 'import', parameters: PRO_EMPTY, reach: ({ page }) => openCsvScreen(page, 'Import CSV') },
   {
     name: 'import-reading',
-    parameters: EMPTY,
+    parameters: PRO_EMPTY,
     async reach({ page }) {
       await page.getByText('Create your first Space').waitFor();
       await setDevOptions(page, { storage: 'unresponsive' });
@@ -89,12 +87,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'import-preview',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => openPreview(page, MIXED_FILE),
   },
   {
     name: 'import-destination',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openPreview(page, 'Name\nKitchen 1\nKitchen 2\n');
       await pressButton(page, 'Import 2 boxes');
@@ -103,12 +101,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'import-longest',
-    parameters: EMPTY,
+    parameters: PRO_EMPTY,
     reach: ({ page }) => openPreview(page, LONGEST_FILE, `${LONG_NAME}.csv`),
   },
   {
     name: 'import-nothing-new',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openCsvScreen(page, 'Export CSV');
       const download = page.waitForEvent('download');
@@ -122,7 +120,7 @@ export const states: ScreenState[] = [
   buildWriteState('import-write-error', 'full'),
   {
     name: 'import-success',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openPreview(page, MIXED_FILE);
       await pressButton(page, 'Import 5 boxes');

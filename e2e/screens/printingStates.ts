@@ -4,9 +4,7 @@ import { openShowLabel } from '../scanning/actions';
 import { setDevOptions } from '../support/app';
 import { pressButton, pressButtons } from '../support/controls';
 import type { ScreenState } from './catalogue';
-
-const FEW_BOXES = { sample: 'free', entitlement: 'lifetime' } as const;
-const HOME = { sample: 'home', entitlement: 'lifetime' } as const;
+import { PRO_FIVE_BOXES, PRO_HOME, PRO_LONGEST } from './parameters';
 
 async function openSpaceLabels(page: Page, sheetName?: string) {
   await pressButtons(page, /switch Space/, 'Print labels');
@@ -25,10 +23,10 @@ async function openWithStorageFault(page: Page, storage: 'unresponsive' | 'unrea
 }
 
 export const states: ScreenState[] = [
-  { name: 'plain-paper', parameters: FEW_BOXES, reach: ({ page }) => openSpaceLabels(page) },
+  { name: 'plain-paper', parameters: PRO_FIVE_BOXES, reach: ({ page }) => openSpaceLabels(page) },
   {
     name: 'sheet-picker',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openSpaceLabels(page);
       await pressButton(page, /^Paper,/);
@@ -37,7 +35,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'part-used-sheet',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await openSpaceLabels(page, 'Avery 5160');
       await page.getByRole('radio', { name: 'Row 2, column 2' }).click();
@@ -45,12 +43,12 @@ export const states: ScreenState[] = [
   },
   {
     name: 'longest',
-    parameters: { sample: 'longest', entitlement: 'lifetime' },
+    parameters: PRO_LONGEST,
     reach: ({ page }) => openSpaceLabels(page, 'Avery 5163'),
   },
   {
     name: 'single-label',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openShowLabel(page, 'Camping gear');
       await pressButton(page, 'Use a sticker sheet');
@@ -59,7 +57,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'progress',
-    parameters: HOME,
+    parameters: PRO_HOME,
     async reach({ page }) {
       await openSpaceLabels(page);
       // The browser's PDF writer decodes each page as an image, so this keeps the job pending.
@@ -72,7 +70,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'export-error',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openSpaceLabels(page);
       await setDevOptions(page, { storage: 'full' });
@@ -82,7 +80,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'loading',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     reach: ({ page }) => openWithStorageFault(page, 'unresponsive'),
   },
   {
@@ -95,7 +93,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'read-error',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openWithStorageFault(page, 'unreadable');
       await page.getByRole('button', { name: 'Retry' }).waitFor();
@@ -103,7 +101,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'label-actions',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openShowLabel(page, 'Christmas lights');
       await page.getByText('Use a sticker sheet').scrollIntoViewIfNeeded();
@@ -111,7 +109,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'label-actions-error',
-    parameters: FEW_BOXES,
+    parameters: PRO_FIVE_BOXES,
     async reach({ page }) {
       await openShowLabel(page, 'Christmas lights');
       await setDevOptions(page, { storage: 'full' });

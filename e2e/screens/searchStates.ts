@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 import { setDevOptions, type AppParameters } from '../support/app';
 import { openTab } from '../support/controls';
 import type { ScreenState } from './catalogue';
-
-const HOME: AppParameters = { sample: 'home', entitlement: 'lifetime' };
-const FREE_HOME: AppParameters = { sample: 'free' };
+import { FREE_FIVE_BOXES, PRO_HOME } from './parameters';
 
 async function searchFor(page: Page, query: string) {
   await openTab(page, 'Search');
@@ -29,20 +27,20 @@ function createQueryState(
 
 export const states: ScreenState[] = [
   createQueryState('no-boxes', {}, '', 'Nothing to search yet'),
-  createQueryState('prompt', FREE_HOME, '', 'What are you looking for?'),
-  createQueryState('results', HOME, 'light', 'Contents'),
-  createQueryState('similar', FREE_HOME, 'garage chargres', 'Similar matches'),
-  createQueryState('no-match', FREE_HOME, 'trombone', 'No boxes match'),
+  createQueryState('prompt', FREE_FIVE_BOXES, '', 'What are you looking for?'),
+  createQueryState('results', PRO_HOME, 'light', 'Contents'),
+  createQueryState('similar', FREE_FIVE_BOXES, 'garage chargres', 'Similar matches'),
+  createQueryState('no-match', FREE_FIVE_BOXES, 'trombone', 'No boxes match'),
   createQueryState('longest', { sample: 'longest' }, 'passport', 'Notes'),
   createQueryState(
     'too-long',
-    FREE_HOME,
+    FREE_FIVE_BOXES,
     'tent '.repeat(21),
     'Shorten your search to 100 characters.',
   ),
   {
     name: 'loading',
-    parameters: FREE_HOME,
+    parameters: FREE_FIVE_BOXES,
     async reach({ page }) {
       await searchFor(page, '');
       await setDevOptions(page, { storage: 'unresponsive' });
@@ -52,7 +50,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'error',
-    parameters: FREE_HOME,
+    parameters: FREE_FIVE_BOXES,
     async reach({ page }) {
       await searchFor(page, '');
       await setDevOptions(page, { storage: 'unreadable' });

@@ -7,7 +7,7 @@ export const ROUTED_API_URL = 'https://api.whichbox.test';
 export type RoutedBackend = Awaited<ReturnType<typeof routeToFakeBackend>>;
 
 /**
- * Answers the page's calls to `ROUTED_API_URL` from a fake backend in the test process, where
+ * Serves the page's requests to `ROUTED_API_URL` from a fake backend in the test process, where
  * single requests can be intercepted and a headless second device can join.
  */
 export async function routeToFakeBackend(page: Page) {

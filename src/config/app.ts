@@ -1,6 +1,5 @@
 import { version } from '../../package.json';
 
-export const APP_NAME = 'Whichbox';
 export const APP_VERSION = version;
 
 /** Under `SQLite/` in the document directory. Renaming it would orphan users' records. */

@@ -9,12 +9,10 @@ const ORPHAN_CLEANUP_DELAY_MS = 10_000;
 const DatabaseContext = createContext<RepositoryContext | null>(null);
 
 type DatabaseState =
-  | { status: 'opening' }
-  | { status: 'open'; context: RepositoryContext }
-  | { status: 'failed'; error: unknown };
+  { status: 'opening' } | { status: 'open'; context: RepositoryContext } | { status: 'failed' };
 
 interface Props {
-  renderError: (retry: () => void, error: unknown) => ReactNode;
+  renderError: (retry: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -30,7 +28,7 @@ export function DatabaseProvider({ renderError, children }: Props) {
       .then((connection) => openRepositoryContext(connection, services))
       .then(
         (context) => setState({ status: 'open', context }),
-        (error: unknown) => setState({ status: 'failed', error }),
+        () => setState({ status: 'failed' }),
       );
   }, [services, state]);
 
@@ -45,13 +43,13 @@ export function DatabaseProvider({ renderError, children }: Props) {
 
   if (state.status === 'opening') return null;
   if (state.status === 'failed') {
-    return renderError(() => setState({ status: 'opening' }), state.error);
+    return renderError(() => setState({ status: 'opening' }));
   }
   return <DatabaseContext value={state.context}>{children}</DatabaseContext>;
 }
 
 export function useRepositoryContext(): RepositoryContext {
   const context = use(DatabaseContext);
-  if (!context) throw new Error('useRepositoryContext must be called inside DatabaseProvider');
+  if (!context) throw new Error('useRepositoryContext requires a DatabaseProvider ancestor');
   return context;
 }

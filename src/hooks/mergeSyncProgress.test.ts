@@ -2,7 +2,7 @@ import { mergeSyncProgress } from './mergeSyncProgress';
 
 const previous = { phase: 'upload', completedCount: 40, totalCount: 100 };
 
-test('continues the count when the next cycle takes up the same queue', () => {
+test('continues the count when the next cycle resumes the same queue', () => {
   const next = { phase: 'upload', completedCount: 5, totalCount: 60 };
 
   expect(mergeSyncProgress(previous, next)).toEqual({

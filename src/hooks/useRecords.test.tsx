@@ -1,17 +1,19 @@
-import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { seedSpace } from '../../test/factories';
 import { createFakeServices } from '../../test/fakes/appServices';
 import { listSpaces } from '../database/spaceRepository';
 import { ServicesProvider } from '../services/ServicesProvider';
+import { createQueryClient } from './createQueryClient';
 import { DatabaseProvider } from './DatabaseProvider';
-import { useRecordMutation, useRecordQuery } from './useRecords';
+import { RECORDS_KEY, useRecordMutation, useRecordQuery } from './useRecords';
 
 async function renderRecordHooks(readRecords) {
   const services = createFakeServices();
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
-  });
+  const queryClient = createQueryClient();
+  // A garbage collection timer would keep Jest from exiting.
+  queryClient.setQueryDefaults(RECORDS_KEY, { gcTime: Infinity });
+  queryClient.setMutationDefaults(RECORDS_KEY, { gcTime: Infinity });
   const wrapper = ({ children }) => (
     <ServicesProvider services={services}>
       <QueryClientProvider client={queryClient}>

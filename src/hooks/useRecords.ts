@@ -12,14 +12,9 @@ import { useRepositoryContext } from './DatabaseProvider';
 /** The prefix of every record query key and mutation key. */
 export const RECORDS_KEY = ['records'] as const;
 
-/** Local queries run offline, and only a write makes their results stale. */
+/** Only a write makes the result of a record query stale. */
 export function buildRecordQueryOptions(key: QueryKey) {
-  return {
-    queryKey: [...RECORDS_KEY, ...key],
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
-  } as const;
+  return { queryKey: [...RECORDS_KEY, ...key], staleTime: Infinity };
 }
 
 /** The query stays pending while `readRecords` is null. */
@@ -42,7 +37,6 @@ export function useRecordMutation<Variables, Result>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: [...RECORDS_KEY, name],
-    networkMode: 'always',
     mutationFn: (variables: Variables) => writeRecords(context, variables),
     onSuccess: () => invalidateRecordQueries(queryClient),
   });

@@ -1,8 +1,10 @@
 import type { PrintDocument } from '../services/printer';
 import type { PrintableLabel } from '../types/printableLabel';
+import type { Size } from '../types/size';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { renderPageHtml } from './pageHtml';
 import { paginateLabels } from './pagination';
-import { PAPER_SIZES, type Sheet, type Size } from './sheets';
+import { PAPER_SIZES, type Sheet } from './sheets';
 
 /** Bounds the document that the system's WebView must hold in memory. */
 export const MAX_LABEL_COUNT = 1000;
@@ -33,7 +35,7 @@ export async function renderLabelDocument(
   const pages = paginateLabels(labels, sheet, startIndex);
   const renderedPages: string[] = [];
   for (const page of pages) {
-    if (renderedPages.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (renderedPages.length > 0) await yieldToEventLoop();
     renderedPages.push(renderPageHtml(page, sheet));
     onProgress?.({ renderedPageCount: renderedPages.length, pageCount: pages.length });
   }

@@ -1,6 +1,7 @@
 import { normalizeLabelText } from '../matching/textMatch';
 import type { LabelArtwork, PrintableLabel } from '../types/printableLabel';
-import type { Rectangle, Size } from './sheets';
+import type { Size } from '../types/size';
+import type { Rectangle } from './sheets';
 import { layoutTextColumn, type TextColumn } from './textColumn';
 import { createQrCodeGraphic, getIconGraphic, type VectorGraphic } from './vectorGraphics';
 

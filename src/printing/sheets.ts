@@ -1,8 +1,6 @@
-/** All lengths in src/printing are PostScript points (1/72 inch), from the top left corner. */
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../types/size';
+
+// All lengths in src/printing are PostScript points (1/72 inch), from the top left corner.
 
 export interface Rectangle extends Size {
   x: number;

@@ -1,3 +1,4 @@
+import { formatAsSingleLine } from '../utils/formatAsSingleLine';
 import type { Rectangle } from './sheets';
 import {
   fitText,
@@ -106,7 +107,7 @@ function fitBlocks(content: ColumnContent, style: ColumnStyle) {
     freeHeight - getBlockHeight(title),
     (maxDetailLineCount + 0.5) * detailFontSize * LINE_HEIGHT_EM,
   );
-  const detailsText = content.details.replace(/\s*\n\s*/g, ' · ');
+  const detailsText = formatAsSingleLine(content.details);
   const details = truncateText(detailsText, { width, height: detailsHeight }, detailFontSize);
   return { title, subtitle, details };
 }

@@ -1,4 +1,4 @@
-import type { Size } from './sheets';
+import type { Size } from '../types/size';
 import { estimateWidthEm, splitGraphemes } from './textMetrics';
 
 export const LINE_HEIGHT_EM = 1.2;

@@ -1,8 +1,7 @@
 import { createFakeBilling } from '../../test/fakes/billing';
 import { createFakeSettingsStorage } from '../../test/fakes/settingsStorage';
+import { DAY_MS } from '../utils/time';
 import { createEntitlementStore } from './entitlementStore';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let currentTime;
 let billing;

@@ -1,10 +1,9 @@
 import { AppState } from 'react-native';
 import { createFakeBilling } from '../../test/fakes/billing';
 import { createFakeSettingsStorage } from '../../test/fakes/settingsStorage';
+import { DAY_MS } from '../utils/time';
 import { createEntitlementStore } from './entitlementStore';
 import { startEntitlementRefresh } from './startEntitlementRefresh';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,5 @@
-import type { CropRect, Size } from '../services/frameExtractor';
+import type { CropRect } from '../services/frameExtractor';
+import type { Size } from '../types/size';
 
 /** The live view and the square viewfinder at its centre, in points. */
 export interface PreviewGeometry {

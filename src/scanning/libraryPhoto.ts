@@ -1,5 +1,6 @@
 import type { AppServices } from '../services/appServices';
-import type { CropRect, Frame, Size } from '../services/frameExtractor';
+import type { CropRect, Frame } from '../services/frameExtractor';
+import type { Size } from '../types/size';
 
 type LibraryServices = Pick<AppServices, 'fileStorage' | 'frameExtractor' | 'photoPicker'>;
 

@@ -14,6 +14,6 @@ export function ServicesProvider({ services, children }: Props) {
 
 export function useServices(): AppServices {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices must be called inside ServicesProvider');
+  if (!services) throw new Error('useServices requires a ServicesProvider ancestor');
   return services;
 }

@@ -1,12 +1,8 @@
 import type { PictureRef } from 'expo-camera';
+import type { Size } from '../types/size';
 
 /** An image file's URI, or a bitmap in native memory. */
 export type ImageSource = string | PictureRef;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface CropRect extends Size {
   originX: number;

@@ -1,4 +1,4 @@
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {
   /** Never throws: a device without a vibration motor plays nothing. */

@@ -1,8 +1,10 @@
+import type { Size } from '../types/size';
+
 export interface PrintDocument {
   /** Self-contained HTML: iOS loads no local resources. */
   html: string;
   /** In whole points, because Android takes integers. */
-  pageSize: { width: number; height: number };
+  pageSize: Size;
 }
 
 export interface Printer {

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 const BATCH_SIZE = 500;
 
 export interface Progress {
@@ -14,7 +16,7 @@ export async function runInBatches<Item>(
   onProgress?: ProgressListener,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (startIndex > 0) await yieldToEventLoop();
     const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
     await processBatch(batch);
     onProgress?.({ completedCount: startIndex + batch.length, totalCount: items.length });

@@ -7,8 +7,8 @@ import type {
   ProPlan,
   StoreEntitlement,
 } from '../../src/services/billing';
+import { DAY_MS } from '../../src/utils/time';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAY_COUNT = 3;
 const PRICES: Record<ProPlan, number> = { monthly: 2.49, annual: 14.99, lifetime: 39.99 };
 
@@ -53,8 +53,6 @@ export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 export interface FakeBillingOptions {
   scenario?: EntitlementScenario;
   behavior?: StoreBehavior;
-  /** Identifies the purchase to the server. Random by default, so accounts never share one. */
-  purchaseId?: string;
   getCurrentTime?: () => number;
 }
 
@@ -62,16 +60,16 @@ export interface FakeBilling extends Billing {
   getScenario(): EntitlementScenario;
   /** Replaces what the account owns and notifies the purchase listeners. */
   setScenario(scenario: EntitlementScenario): void;
-  getBehavior(): StoreBehavior;
   setBehavior(behavior: StoreBehavior): void;
 }
 
 export function createFakeBilling({
   scenario = 'free',
   behavior = 'succeed',
-  purchaseId = Math.random().toString(36).slice(2),
   getCurrentTime = () => Date.now(),
 }: FakeBillingOptions = {}): FakeBilling {
+  // The server binds a purchase id to one account, so no two fakes may share one.
+  const purchaseId = Math.random().toString(36).slice(2);
   const listeners = new Set<() => void>();
   let scenarioStartTime = getCurrentTime();
 
@@ -162,7 +160,6 @@ export function createFakeBilling({
     manageSubscriptionUrl: 'https://store.example/subscriptions',
     getScenario: () => scenario,
     setScenario,
-    getBehavior: () => behavior,
     setBehavior(nextBehavior) {
       behavior = nextBehavior;
     },

@@ -1,9 +1,7 @@
 import type { SettingsStorage } from '../../src/services/settingsStorage';
 
-export function createFakeSettingsStorage(
-  initialItems: Record<string, string> = {},
-): SettingsStorage {
-  const items = new Map(Object.entries(initialItems));
+export function createFakeSettingsStorage(): SettingsStorage {
+  const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
     async setItem(key, value) {

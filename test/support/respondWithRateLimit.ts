@@ -1,6 +1,6 @@
 import type { ErrorResponse } from '../../src/api/apiTypes';
 
-/** An interceptor for the one refusal that the fake backend never gives. */
+/** An interceptor that returns 429, which the fake backend never does. */
 export async function respondWithRateLimit() {
   const body: ErrorResponse = { error: { code: 'rate_limited', message: 'Too many requests.' } };
   const headers = { 'Content-Type': 'application/json' };

@@ -4,9 +4,7 @@ import { createFakeFileStorage } from '../fakes/fileStorage';
 import { createFakeImageEncoder } from '../fakes/imageEncoder';
 import { createFakeSqlConnection } from '../fakes/sqlConnection';
 
-export type TestContext = Awaited<ReturnType<typeof openTestContext>>;
-
-/** Opens a migrated database with fake files and a clock that only the test moves. */
+/** Opens a migrated database with fake files and a clock that only the test advances. */
 export async function openTestContext(databasePath = ':memory:') {
   const connection = createFakeSqlConnection(databasePath);
   const fileStorage = createFakeFileStorage();

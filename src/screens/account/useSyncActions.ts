@@ -26,7 +26,7 @@ export function useSyncActions() {
   const enableSync = () => showOutcome(enableMutation.mutateAsync());
   const disableSync = () => showOutcome(disableMutation.mutateAsync());
 
-  /** Enables sync, by way of the Paywall and sign-in where they are needed. */
+  /** Enables sync, after the Paywall and sign-in if necessary. */
   async function setUpSync() {
     if (!(await requirePro('sync'))) return;
     if (settings?.email) await enableSync();

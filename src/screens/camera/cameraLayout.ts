@@ -1,5 +1,5 @@
 import type { PreviewGeometry } from '../../scanning/cropRect';
-import type { Size } from '../../services/frameExtractor';
+import type { Size } from '../../types/size';
 
 const MIN_VIEWFINDER_SIDE = 160;
 const MAX_VIEWFINDER_SIDE = 380;

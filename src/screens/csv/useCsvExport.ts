@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { serializeBoxes } from '../../csv/serializeBoxes';
 import { listBoxSummaries } from '../../database/boxQueries';
 import { useRepositoryContext } from '../../hooks/DatabaseProvider';
-import { createFileName } from '../../printing/fileName';
 import { useProGate } from '../../pro/useProGate';
 import { useServices } from '../../services/ServicesProvider';
 import type { Space } from '../../types/records';
+import { createFileName } from '../../utils/fileName';
 import type { Progress } from '../../utils/runInBatches';
 
 /** Returns YYYY-MM-DD in the device's time zone. */

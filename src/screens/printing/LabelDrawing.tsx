@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { layoutLabel } from '../../printing/labelLayout';
-import type { Size } from '../../printing/sheets';
 import { LABEL_FONT_FAMILY } from '../../printing/textMetrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { PrintableLabel } from '../../types/printableLabel';
+import type { Size } from '../../types/size';
 
 interface Props {
   label: PrintableLabel;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { createFileName } from '../../printing/fileName';
 import {
   renderLabelDocument,
   type PrintJob,
@@ -10,6 +9,7 @@ import {
 } from '../../printing/labelDocument';
 import { useProGate } from '../../pro/useProGate';
 import { useServices } from '../../services/ServicesProvider';
+import { createFileName } from '../../utils/fileName';
 
 export type ExportAction = 'print' | 'pdf' | 'png';
 

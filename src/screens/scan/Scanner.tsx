@@ -29,7 +29,7 @@ export function Scanner({ labelIndex, hasLabels }: Props) {
   const isSheetOpen = session.source !== null || session.phase === 'typing';
   const recognizedText = session.recognizedLines.join('\n');
 
-  const restart = () => dispatch({ type: 'restarted' });
+  const restartScan = () => dispatch({ type: 'restarted' });
   const startTyping = () => dispatch({ type: 'typingStarted' });
 
   function openBox(boxId: string) {
@@ -41,7 +41,7 @@ export function Scanner({ labelIndex, hasLabels }: Props) {
   function openSearch() {
     const params =
       session.source === 'typedText' ? { query: session.recognizedLines.join(' ') } : undefined;
-    restart();
+    restartScan();
     navigation.navigate('Tabs', { screen: 'Search', params });
   }
 
@@ -95,7 +95,7 @@ export function Scanner({ labelIndex, hasLabels }: Props) {
                 onOpenBox={openBox}
                 onOpenSearch={openSearch}
                 onEditText={startTyping}
-                onScanAgain={restart}
+                onScanAgain={restartScan}
               />
             )
           }

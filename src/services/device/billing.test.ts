@@ -1,6 +1,6 @@
+import { DAY_MS } from '../../utils/time';
 import { createDeviceBilling } from './billing';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const ANNUAL = 'whichbox_pro_annual';
 const baseOffer = {
   displayPrice: '14,99 €',

@@ -8,11 +8,11 @@ import { findPlan, getProductId, PRO_PLANS } from '../../pro/products';
 import { createProduct, getTrialDayCount, selectOffer } from '../../pro/storeOffers';
 import { deriveEntitlement } from '../../pro/storePurchases';
 import { runWithTimeout } from '../../utils/runWithTimeout';
+import { DAY_MS } from '../../utils/time';
 import type { Billing, ProductId, ProPlan, PurchaseProof, PurchaseResult } from '../billing';
 
 /** Applies to the calls that show no UI. The purchase and sign-in sheets wait for the user. */
 const STORE_TIMEOUT_MS = 15_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const MANAGE_SUBSCRIPTION_URLS = {
   appStore: 'https://apps.apple.com/account/subscriptions',

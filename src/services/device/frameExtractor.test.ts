@@ -77,11 +77,18 @@ test('leaves only the JPEG in the cache', async () => {
   expect(fileStorage.listTemporaryUris()).toEqual([frame.imageUri]);
 });
 
-test('releases every bitmap and leaves no file when saving fails', async () => {
-  const { extractFrame, fileStorage, releaseMocks } = mockManipulator('jpeg');
+test('releases every bitmap when saving fails', async () => {
+  const { extractFrame, releaseMocks } = mockManipulator('jpeg');
 
   await expect(extractFrame(getFullRect)).rejects.toThrow('No space');
 
   expect(releaseMocks.map((release) => release.mock.calls.length)).toEqual([1, 1, 1, 1]);
+});
+
+test('leaves no file when saving fails', async () => {
+  const { extractFrame, fileStorage } = mockManipulator('jpeg');
+
+  await expect(extractFrame(getFullRect)).rejects.toThrow('No space');
+
   expect(fileStorage.listTemporaryUris()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { createDeviceHaptics } from './haptics';
 
 jest.mock('expo-haptics');
 
-it.each(['success', 'warning', 'error'])('plays the %s notification pattern', (feedback) => {
+it.each(['success', 'warning'])('plays the %s notification pattern', (feedback) => {
   notificationAsync.mockResolvedValue();
 
   createDeviceHaptics().playFeedback(feedback);

@@ -12,7 +12,6 @@ const PLAYERS_BY_FEEDBACK: Record<HapticFeedback, () => Promise<void>> = {
   impact: () => impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
-  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 export function createDeviceHaptics(): Haptics {

@@ -1,10 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { Size } from '../../types/size';
 import type { ImageEncoder } from '../imageEncoder';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /**
  * Returns the sizes that reduce `source` to `maxSidePx`, each at least half the one before.

@@ -30,7 +30,7 @@ test('keeps the boxes after signing out', async () => {
   expect(await services.tokenStorage.getToken()).toBeNull();
 });
 
-test('uploads nothing to another account when the question is declined', async () => {
+test('uploads nothing to another account when the confirmation is cancelled', async () => {
   const { cloud } = await enableSyncAsOtherAccount();
 
   await pressButtons('Cancel');

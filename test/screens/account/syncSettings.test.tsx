@@ -41,7 +41,7 @@ describe('toggle', () => {
 });
 
 describe('status', () => {
-  test('counts the changes that wait while offline', async () => {
+  test('counts the pending changes while offline', async () => {
     const { setConnected } = await openSyncedSettings();
     await setConnected(false);
 
@@ -50,7 +50,7 @@ describe('status', () => {
     expect(await screen.findByText('Offline · 1 change waiting')).toBeOnTheScreen();
   });
 
-  test('shows progress until a push is answered', async () => {
+  test('shows progress until a push completes', async () => {
     const { context, transport } = await openSyncedSettings();
     let releasePush;
     const release = new Promise((resolve) => (releasePush = resolve));

@@ -66,7 +66,7 @@ it('shows an error when the file cannot be written', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t export/);
 });
 
-it('leads to Boxes when there is nothing to export', async () => {
+it('links to Boxes when there is nothing to export', async () => {
   await openExport(undefined);
 
   await pressButtons('Go to Boxes');

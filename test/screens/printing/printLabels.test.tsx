@@ -110,7 +110,7 @@ describe('sheet', () => {
     expect(screen.getByText('1 / 30')).toBeOnTheScreen();
   });
 
-  it('remembers the sheet after a relaunch', async () => {
+  it('restores the selected sheet after a relaunch', async () => {
     const { services } = await renderAndPress(...OPEN_GARAGE);
     await selectSheet(/Avery L7163/);
     screen.unmount();

@@ -79,7 +79,7 @@ it('returns to the prompt when the input is cleared', async () => {
   expect(screen.getByText('What are you looking for?')).toBeOnTheScreen();
 });
 
-it('leads to Boxes when there is nothing to search', async () => {
+it('links to Boxes when there is nothing to search', async () => {
   await openSearch();
 
   await pressButtons('Go to Boxes');

@@ -64,17 +64,15 @@ describe('Restore purchases', () => {
   });
 });
 
-describe.each([
+it.each([
   ['Export CSV', 'Every box in one list'],
   ['Import CSV', 'Bring your list along'],
-])('%s', (title, paywallHeadline) => {
-  it('opens the Paywall without Pro', async () => {
-    await renderSettings();
+])('%s opens the Paywall without Pro', async (title, expectedHeadline) => {
+  await renderSettings();
 
-    await pressButtons(new RegExp(title));
+  await pressButtons(new RegExp(title));
 
-    expect(await screen.findByRole('heading', { name: paywallHeadline })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: expectedHeadline })).toBeOnTheScreen();
 });
 
 describe('appearance', () => {

@@ -104,7 +104,7 @@ describe.each([
       });
     });
 
-    it('answers an older version with the winner', async () => {
+    it('returns the winner for an older version', async () => {
       const winner = buildNextVersion(box);
       await session.push([winner]);
       expect((await session.push([box])).results).toEqual([{ status: 'superseded', winner }]);
@@ -116,7 +116,7 @@ describe.each([
       expect((await session.pull(cursor)).records).toEqual([winner]);
     });
 
-    it('answers each record of a push separately', async () => {
+    it('returns one result for each record of a push', async () => {
       const futureBox = { ...buildBoxRecord(), updatedAt: environment.getCurrentTime() + DAY_MS };
       const invalidBoxes = ['\0', '\ud800', 'x'.repeat(61)].map((name) => buildBoxRecord(name));
       const { results } = await session.push([...invalidBoxes, futureBox, box, box]);

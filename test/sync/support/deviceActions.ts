@@ -29,7 +29,7 @@ export function saveImageLabel(device: TestDevice, boxId: string, subject: strin
 }
 
 /** Returns null for an image that is not downloaded. */
-export async function readImageSubject(device: TestDevice, fileName: string | null | undefined) {
+async function readImageSubject(device: TestDevice, fileName: string | null | undefined) {
   return fileName ? decodeFakeImage(await device.fileStorage.readFile(fileName)).subject : null;
 }
 

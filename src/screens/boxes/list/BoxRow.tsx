@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { LABEL_METHOD_APPEARANCE } from '../../../components/labelMethodAppearance';
 import type { BoxSummary } from '../../../types/records';
+import { formatAsSingleLine } from '../../../utils/formatAsSingleLine';
 
 interface Props {
   box: BoxSummary;
@@ -46,7 +47,7 @@ export function BoxRow({ box, isSelected, onPress, onLongPress }: Props) {
       </AppText>
       {box.description !== '' && (
         <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
-          {box.description.replace(/\s*\n\s*/g, ' · ')}
+          {formatAsSingleLine(box.description)}
         </AppText>
       )}
       <AppText variant="mono" color="textMuted" numberOfLines={1}>
