@@ -1,7 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_TALL_SCREEN_HEIGHT = 740;
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
+/** True when few lines of text fit: on a small phone, or at a large system text size. */
 export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(fontScale, 1) < MIN_TALL_SCREEN_HEIGHT;
 }
