@@ -14,7 +14,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: `${__dirname}/test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
-  workers: runningPreviewUrl ? 1 : '50%',
+  workers: runningPreviewUrl ? 1 : '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
