@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 
 export interface BackgroundJob {
   /** Starts a run now, or after the current run. */
-  trigger(): void;
+  requestRun(): void;
   /** Aborts the signal of the current run and waits for it to end. */
   stop(): Promise<void>;
 }
@@ -26,7 +26,7 @@ export function startBackgroundJob({
   let lastRun = Promise.resolve();
   let isRunQueued = false;
 
-  function trigger() {
+  function requestRun() {
     if (isRunQueued) return;
     isRunQueued = true;
     lastRun = lastRun
@@ -37,11 +37,11 @@ export function startBackgroundJob({
       .catch((err: unknown) => logger.error({ err, job: name }, 'Background job failed'));
   }
 
-  const timer = setInterval(trigger, intervalMs);
-  trigger();
+  const timer = setInterval(requestRun, intervalMs);
+  requestRun();
 
   return {
-    trigger,
+    requestRun,
     async stop() {
       clearInterval(timer);
       abortController.abort();

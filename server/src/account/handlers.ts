@@ -10,7 +10,7 @@ export function createAccountHandlers({ database, objectDeletionJob }: AppDepend
     return async (_request: Request, response: Response) => {
       const { userId } = response.locals.session.account;
       await runTransaction(database, (transaction) => deleteData(transaction, userId));
-      objectDeletionJob.trigger();
+      objectDeletionJob.requestRun();
       response.status(204).end();
     };
   }

@@ -87,6 +87,6 @@ export async function applyPush(
     return { results, cursor, hasReleasedMedia: changeSet.listReleasedMediaIds().length > 0 };
   });
 
-  if (hasReleasedMedia) objectDeletionJob.trigger();
+  if (hasReleasedMedia) objectDeletionJob.requestRun();
   return { ...response, serverTime: getCurrentTime() };
 }
