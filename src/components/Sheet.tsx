@@ -7,6 +7,7 @@ import {
 import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
@@ -17,6 +18,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetProvider';
 import { SheetBackground, SheetHandle } from './SheetSurface';
+
+/** The backdrop blocks taps until the animation ends, which the default spring does late. */
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 interface Props {
   title: string;
@@ -57,6 +61,7 @@ export function Sheet({ title, onClose, children }: Props) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       containerComponent={SheetContainer}
