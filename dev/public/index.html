@@ -17,6 +17,11 @@
         display: flex;
         overflow: clip;
       }
+      /* A covered screen keeps its layout on a phone, and so its scroll position. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone draws no focus ring round a text field. */
       input,
       textarea {
@@ -32,6 +37,7 @@
         border-radius: 16px !important;
       }
       div:has(+ input[role='switch']) {
+        top: 5.5px;
         background-color: white !important;
         transform: translateX(5.5px) scale(1.35) !important;
       }
