@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET_SIZE, radii } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
@@ -12,19 +11,18 @@ interface Props {
   onPress: () => void;
   icon?: IconName;
   /** Shown after `label`, and never truncated. */
-  count?: number;
+  countText?: string;
   /** Set for one option of a filter. Leave undefined for an action. */
   isSelected?: boolean;
 }
 
-export function Chip({ label, onPress, icon, count, isSelected }: Props) {
-  const { t } = useTranslation();
+export function Chip({ label, onPress, icon, countText, isSelected }: Props) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'accentText' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={count === undefined ? label : `${label} ${count}`}
+      aria-label={countText === undefined ? label : `${label} ${countText}`}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.target}
@@ -34,9 +32,9 @@ export function Chip({ label, onPress, icon, count, isSelected }: Props) {
         <AppText variant="mono" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-        {count !== undefined && (
+        {countText !== undefined && (
           <AppText variant="mono" color={isSelected ? color : 'textMuted'} style={styles.count}>
-            {t('common.number', { value: count })}
+            {countText}
           </AppText>
         )}
       </View>

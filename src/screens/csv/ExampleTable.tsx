@@ -45,6 +45,6 @@ function createStyles({ colors, tints }: Theme) {
     header: { flexDirection: 'row', backgroundColor: tints.accent.backgroundColor },
     row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
     cell: { flex: 1, paddingLeft: 10, paddingRight: 2, paddingVertical: 9 },
-    divider: { borderLeftWidth: 1, borderColor: colors.border, flexGrow: 1.2 },
+    divider: { borderLeftWidth: 1, borderColor: colors.border, flexGrow: 1.5 },
   });
 }

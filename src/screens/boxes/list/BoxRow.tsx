@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { BoxCard } from '../../../components/BoxCard';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { LABEL_METHOD_APPEARANCE } from '../../../components/labelMethodAppearance';
+import { radii } from '../../../theme/metrics';
+import type { Theme } from '../../../theme/theme';
+import { useStyles } from '../../../theme/ThemeProvider';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import type { BoxSummary } from '../../../types/records';
 import { formatAsSingleLine } from '../../../utils/formatAsSingleLine';
 
@@ -19,6 +22,7 @@ interface Props {
 
 export function BoxRow({ box, isSelected, onPress, onLongPress }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const isSelecting = isSelected !== undefined;
   const labelStatus = box.label
     ? t(`common.labelMethods.${box.label.method}`)
@@ -28,7 +32,18 @@ export function BoxRow({ box, isSelected, onPress, onLongPress }: Props) {
     if (isSelected) return <Icon name="checkmark-circle" size={28} color="accentText" />;
     if (isSelecting) return <Icon name="ellipse-outline" size={28} color="textMuted" />;
     if (box.label) return <IconTile {...LABEL_METHOD_APPEARANCE[box.label.method]} size={32} />;
-    return <Badge label={labelStatus} tone="neutral" style={styles.noLabel} />;
+    return (
+      <View style={styles.noLabel}>
+        <AppText
+          variant="monoSmall"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {labelStatus}
+        </AppText>
+      </View>
+    );
   }
 
   return (
@@ -57,6 +72,15 @@ export function BoxRow({ box, isSelected, onPress, onLongPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  noLabel: { borderStyle: 'dashed', backgroundColor: 'transparent' },
-});
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    noLabel: {
+      paddingHorizontal: 9,
+      paddingVertical: 4,
+      borderRadius: radii.tile,
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.border,
+    },
+  });
+}

@@ -25,7 +25,7 @@ export function LocationChips({ space, locations, selectedLocationId, onSelect }
       {locations.length > 0 && (
         <Chip
           label={t('boxes.list.allLocations')}
-          count={space.boxCount}
+          countText={t('common.number', { value: space.boxCount })}
           isSelected={selectedLocationId === undefined}
           onPress={() => onSelect(undefined)}
         />
@@ -34,7 +34,7 @@ export function LocationChips({ space, locations, selectedLocationId, onSelect }
         <Chip
           key={id}
           label={name}
-          count={boxCount}
+          countText={t('common.number', { value: boxCount })}
           isSelected={id === selectedLocationId}
           onPress={() => onSelect(id)}
         />
