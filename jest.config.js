@@ -6,6 +6,8 @@ const roots = ['src', 'test', 'dev', 'modules'].map((directory) => `<rootDir>/${
 module.exports = {
   // The first test of a file also waits for a cold Babel cache.
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, so a long-lived worker would exhaust its heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -25,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
   };
 });
+
+// React Native's mock reports a font scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // React Native loads modules lazily, so a first render may wait for a cold Babel cache.
 configure({ asyncUtilTimeout: 30_000 });
