@@ -19,6 +19,7 @@ describe('layout', () => {
     ['synonyms in another order', 'CONTENTS, Room ,Box\n"Saw, drill; 2",Garage,Tools\n'],
     ['spaces around quotes', '"name", "room", "contents"\n "Tools" , Garage, "Saw, drill; 2" '],
     ['empty rows', '\n,,\nname,room,contents\n\n , ,\nTools,Garage,"Saw, drill; 2"\n,,\n'],
+    ['divider rows', '```\nname,room,contents\n---,---,---\nTools,Garage,"Saw, drill; 2"\n```'],
     ['empty columns', ',name,,room,contents,\n,Tools,,Garage,"Saw, drill; 2",\n'],
     ['a title', 'Our move, May, 2027\n\nKiste;Raum;Inhalt\nTools;Garage;"Saw, drill; 2"\n'],
     ['a title like a heading', 'Name:,Sam\nBox,Room,Contents\nTools,Garage,"Saw, drill; 2"\n'],

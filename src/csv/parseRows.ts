@@ -12,6 +12,9 @@ interface ParsedRows {
   malformedRowNumber: number | null;
 }
 
+/** An empty cell, a divider such as `-----`, or a Markdown code fence. */
+const BLANK_CELL = /^[-=_`]*$/;
+
 /** The repetition is bounded because each one takes a backtracking stack entry. */
 const QUOTED_CELL = '"[^"]*(?:""[^"]*){0,5000}"';
 
@@ -38,7 +41,8 @@ export function parseRows(text: string, delimiter: string, maxRowCount: number):
       rowNumber += 1;
       const cells = data.map((cell) => cell.trim());
       if (errors.length > 0) result.malformedRowNumber = rowNumber;
-      else if (cells.some((cell) => cell !== '')) result.rows.push({ rowNumber, cells });
+      else if (!cells.every((cell) => BLANK_CELL.test(cell)))
+        result.rows.push({ rowNumber, cells });
       if (errors.length > 0 || result.rows.length === maxRowCount) parser.abort();
     },
   });
